@@ -1,0 +1,148 @@
+/**
+ * Reads amounts that the user types or pastes. Both "." and "," work as the
+ * decimal mark, because some keypads offer only one of them.
+ */
+import type {Currency} from './currencies';
+import type {NumberSeparators} from './locale';
+import {MAX_INTEGER_DIGITS, toMinorUnits} from './money';
+
+export type AmountErrorCode =
+  | 'empty'
+  | 'malformed'
+  | 'negative'
+  | 'ambiguous'
+  | 'tooManyDecimals'
+  | 'tooLarge';
+
+export type AmountParseResult =
+  | {isValid: true; amountMinor: number}
+  | {isValid: false; errorCode: AmountErrorCode};
+
+interface AmountDigits {
+  integerDigits: string;
+  fractionDigits: string;
+}
+
+/** Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+const ARABIC_DECIMAL_MARK = '٫';
+
+const PLAIN_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
+/** Western or Indian grouping, then an optional fraction after a different mark. */
+const GROUPED_NUMBER =
+  /^([1-9]\d{0,2}([., ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+/** One mark that could be a decimal mark or a thousands separator. */
+const SINGLE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function toAsciiDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zero = ZERO_CODE_POINTS.find(
+    start => codePoint >= start && codePoint <= start + 9,
+  );
+  return zero === undefined ? character : String(codePoint - zero);
+}
+
+/** Removes the currency and reduces digits, marks and spacing separators to ASCII. */
+function normalizeAmountText(text: string, currency: Currency): string {
+  return text
+    .replace(currency.code, '')
+    .replace(currency.symbol, '')
+    .normalize('NFKC')
+    .replace(/\D/g, toAsciiDigit)
+    .replace(ARABIC_DECIMAL_MARK, '.')
+    .replace(/[\s'’٬]+/g, ' ')
+    .trim();
+}
+
+function getDeviceMark({decimalSeparator}: NumberSeparators): string {
+  return decimalSeparator === ',' ? ',' : '.';
+}
+
+function hasTooManyIntegerDigits(integerText: string): boolean {
+  return (
+    integerText.replace(/\D/g, '').replace(/^0+/, '').length >
+    MAX_INTEGER_DIGITS
+  );
+}
+
+function splitAmountDigits(
+  text: string,
+  deviceMark: string,
+): AmountDigits | undefined {
+  const isDeviceDecimal =
+    SINGLE_GROUP_NUMBER.test(text) && text.includes(deviceMark);
+  const groupedMatch = isDeviceDecimal ? null : GROUPED_NUMBER.exec(text);
+  if (groupedMatch) {
+    const [, integerText = '', , fractionDigits = ''] = groupedMatch;
+    return {integerDigits: integerText.replace(/\D/g, ''), fractionDigits};
+  }
+  const [, integerDigits = '', fractionDigits = ''] =
+    PLAIN_NUMBER.exec(text) ?? [];
+  return integerDigits || fractionDigits
+    ? {integerDigits, fractionDigits}
+    : undefined;
+}
+
+/** Parses a non-negative amount. Zero is valid here; `validateEntry` rejects it for entries. */
+export function parseAmount(
+  input: string,
+  currency: Currency,
+  separators: NumberSeparators,
+): AmountParseResult {
+  const text = normalizeAmountText(input, currency);
+  const deviceMark = getDeviceMark(separators);
+  if (text === '') {
+    return {isValid: false, errorCode: 'empty'};
+  }
+  if (/[-−]/.test(text)) {
+    return {isValid: false, errorCode: 'negative'};
+  }
+  if (
+    currency.minorDigits > 0 &&
+    SINGLE_GROUP_NUMBER.test(text) &&
+    !text.includes(deviceMark)
+  ) {
+    return {isValid: false, errorCode: 'ambiguous'};
+  }
+  const digits = splitAmountDigits(text, deviceMark);
+  if (!digits) {
+    return {isValid: false, errorCode: 'malformed'};
+  }
+  if (digits.fractionDigits.length > currency.minorDigits) {
+    return {isValid: false, errorCode: 'tooManyDecimals'};
+  }
+  if (hasTooManyIntegerDigits(digits.integerDigits)) {
+    return {isValid: false, errorCode: 'tooLarge'};
+  }
+  return {
+    isValid: true,
+    amountMinor: toMinorUnits(
+      digits.integerDigits,
+      digits.fractionDigits,
+      currency,
+    ),
+  };
+}
+
+/**
+ * Returns why an amount field must refuse the edit that produced `input`, or
+ * undefined when `input` is valid or can become valid with further typing.
+ */
+export function findAmountInputError(
+  input: string,
+  currency: Currency,
+  separators: NumberSeparators,
+): AmountErrorCode | undefined {
+  const result = parseAmount(input, currency, separators);
+  if (
+    result.isValid ||
+    result.errorCode === 'empty' ||
+    result.errorCode === 'ambiguous'
+  ) {
+    return undefined;
+  }
+  const isIncomplete =
+    result.errorCode === 'malformed' &&
+    /^[\d., ]*$/.test(normalizeAmountText(input, currency));
+  return isIncomplete ? undefined : result.errorCode;
+}

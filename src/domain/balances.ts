@@ -1,0 +1,78 @@
+/** Balances and totals are derived on read and never stored. */
+import type {IsoMonth} from './dates';
+import type {Entry, EntryFields} from './model';
+
+/** An entry with its position in the unfiltered ledger. */
+export interface LedgerRow extends Entry {
+  /** 1-based. */
+  rowNumber: number;
+  runningBalanceMinor: number;
+}
+
+/** The state of a ledger after a row. Row 0 carries the opening balance. */
+export type LedgerPosition = Pick<
+  LedgerRow,
+  'rowNumber' | 'runningBalanceMinor'
+>;
+
+export interface EntryTotals {
+  entryCount: number;
+  depositsMinor: number;
+  /** Payments and withdrawals, as a positive number. */
+  paymentsMinor: number;
+  /** Signed sum of the cleared entries. */
+  clearedNetMinor: number;
+  largestAmountMinor: number;
+}
+
+export interface MonthSummary extends EntryTotals {
+  month: IsoMonth;
+}
+
+export function getSignedAmount({
+  type,
+  amountMinor,
+}: Pick<EntryFields, 'type' | 'amountMinor'>): number {
+  return type === 'deposit' ? amountMinor : -amountMinor;
+}
+
+export function getNetAmount({
+  depositsMinor,
+  paymentsMinor,
+}: EntryTotals): number {
+  return depositsMinor - paymentsMinor;
+}
+
+export function sumTotals(parts: readonly EntryTotals[]): EntryTotals {
+  const totals = {
+    entryCount: 0,
+    depositsMinor: 0,
+    paymentsMinor: 0,
+    clearedNetMinor: 0,
+    largestAmountMinor: 0,
+  };
+  for (const part of parts) {
+    totals.entryCount += part.entryCount;
+    totals.depositsMinor += part.depositsMinor;
+    totals.paymentsMinor += part.paymentsMinor;
+    totals.clearedNetMinor += part.clearedNetMinor;
+    totals.largestAmountMinor = Math.max(
+      totals.largestAmountMinor,
+      part.largestAmountMinor,
+    );
+  }
+  return totals;
+}
+
+/** Precondition: `entries` are consecutive, and the first directly follows `previousPosition`. */
+export function calculateRunningBalances(
+  previousPosition: LedgerPosition,
+  entries: readonly Entry[],
+): LedgerRow[] {
+  let {rowNumber, runningBalanceMinor} = previousPosition;
+  return entries.map(entry => {
+    rowNumber += 1;
+    runningBalanceMinor += getSignedAmount(entry);
+    return {...entry, rowNumber, runningBalanceMinor};
+  });
+}

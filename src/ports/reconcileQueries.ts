@@ -1,0 +1,1 @@
+export type ReconcileQueries = object;
