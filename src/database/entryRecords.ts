@@ -1,0 +1,112 @@
+import {sumTotals} from '../domain/balances';
+import {ALL_DATES} from '../domain/dates';
+import {getKeyBeforeDate} from '../domain/entryFields';
+import type {EntryRecords} from '../ports/ledgerRepository';
+import type {SqlDriver} from '../ports/sqlDriver';
+import {ORDER_COLUMNS, selectEntries, toEntryColumnValues} from './entrySql';
+import {
+  selectMonthSummaries,
+  type MonthSummaryCache,
+} from './monthSummaryCache';
+import {insertRows, updateRow} from './sqlStatements';
+
+const NO_LIMIT = -1;
+
+export function createEntryRecords(
+  driver: SqlDriver,
+  summaryCache: MonthSummaryCache,
+): EntryRecords {
+  async function findEntry(entryId: string) {
+    const [entry] = await selectEntries(driver, 'WHERE id = ?', [entryId]);
+    return entry;
+  }
+
+  async function invalidateStoredMonth(entryId: string) {
+    const storedEntry = await findEntry(entryId);
+    if (storedEntry) {
+      summaryCache.invalidateMonth(storedEntry);
+    }
+  }
+
+  return {
+    findEntry,
+
+    listEntries(ledgerId, options = {}) {
+      const {
+        range = ALL_DATES,
+        after = getKeyBeforeDate(range.startDate),
+        limit = NO_LIMIT,
+      } = options;
+      return selectEntries(
+        driver,
+        `WHERE ledger_id = ? AND (${ORDER_COLUMNS}) > (?, ?, ?) AND date <= ?
+        ORDER BY ${ORDER_COLUMNS} LIMIT ?`,
+        [
+          ledgerId,
+          after.date,
+          after.seq,
+          after.createdAt,
+          range.endDate,
+          limit,
+        ],
+      );
+    },
+
+    async findCounterpart({id, transferId}) {
+      if (transferId === null) {
+        return undefined;
+      }
+      const [counterpart] = await selectEntries(
+        driver,
+        'WHERE transfer_id = ? AND id <> ?',
+        [transferId, id],
+      );
+      return counterpart;
+    },
+
+    listCounterparts: ledgerId =>
+      selectEntries(
+        driver,
+        `WHERE ledger_id <> ? AND transfer_id IN (
+          SELECT transfer_id FROM entries WHERE ledger_id = ? AND transfer_id IS NOT NULL
+        )`,
+        [ledgerId, ledgerId],
+      ),
+
+    async getLastSeq(ledgerId, date) {
+      const [row] = await driver.execute<{seq: number | null}>(
+        'SELECT max(seq) AS seq FROM entries WHERE ledger_id = ? AND date = ?',
+        [ledgerId, date],
+      );
+      return row?.seq ?? 0;
+    },
+
+    listMonthSummaries: ledgerId => summaryCache.getSummaries({ledgerId}),
+
+    sumEntries: async (ledgerId, range) =>
+      sumTotals(await selectMonthSummaries(driver, {ledgerId, range})),
+
+    async insertEntries(entries) {
+      entries.forEach(summaryCache.invalidateMonth);
+      await insertRows(driver, 'entries', entries.map(toEntryColumnValues));
+    },
+
+    async updateEntry(entry) {
+      await invalidateStoredMonth(entry.id);
+      summaryCache.invalidateMonth(entry);
+      await updateRow(driver, 'entries', toEntryColumnValues(entry));
+    },
+
+    async deleteEntry(entryId) {
+      await invalidateStoredMonth(entryId);
+      await driver.execute('DELETE FROM entries WHERE id = ?', [entryId]);
+    },
+
+    async deleteLedgerEntries(ledgerId) {
+      summaryCache.invalidateLedger(ledgerId);
+      await driver.execute('DELETE FROM entries WHERE ledger_id = ?', [
+        ledgerId,
+      ]);
+    },
+  };
+}
