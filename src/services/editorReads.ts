@@ -1,0 +1,71 @@
+/** What the entry editor reads to assist typing. */
+import {getNetAmount, getSignedAmount} from '../domain/balances';
+import type {IsoDate} from '../domain/dates';
+import {findNextCheckNumber, type PayeeSuggestion} from '../domain/suggestions';
+import {foldCase} from '../domain/text';
+import {getLedger, getTotalsThrough} from './recordReads';
+import {attachRowPositions} from './rowPositions';
+import type {ServiceContext} from './serviceContext';
+
+export interface EntrySuggestions {
+  payees: PayeeSuggestion[];
+  /** From every ledger of the file, this ledger's first. */
+  categories: string[];
+  nextCheckNumber: string | undefined;
+}
+
+export function readEntrySuggestions(
+  context: ServiceContext,
+  ledgerId: string,
+): Promise<EntrySuggestions> {
+  return context.storage.runRead(async ({repository, suggestionQueries}) => {
+    const {fileId} = await getLedger(repository, ledgerId);
+    const fileLedgerIds = (await repository.listLedgers(fileId)).map(
+      ({id}) => id,
+    );
+    const categoriesByKey = new Map<string, string>();
+    for (const id of new Set([ledgerId, ...fileLedgerIds])) {
+      for (const category of await suggestionQueries.listRecentCategories(id)) {
+        const key = foldCase(category);
+        categoriesByKey.set(key, categoriesByKey.get(key) ?? category);
+      }
+    }
+    return {
+      payees: await suggestionQueries.listRecentPayees(ledgerId),
+      categories: [...categoriesByKey.values()],
+      nextCheckNumber: findNextCheckNumber(
+        await suggestionQueries.listRecentCheckNumbers(ledgerId),
+      ),
+    };
+  });
+}
+
+interface DraftPosition {
+  ledgerId: string;
+  date: IsoDate;
+  /** The entry being edited; undefined for a new one. */
+  entryId?: string;
+}
+
+/** Returns the balance of the row that would precede an entry saved with this date. */
+export function readBalanceBeforeDraft(
+  context: ServiceContext,
+  {ledgerId, date, entryId}: DraftPosition,
+): Promise<number> {
+  return context.storage.runRead(async session => {
+    const {repository} = session;
+    const ledger = await getLedger(repository, ledgerId);
+    const entry = entryId ? await repository.findEntry(entryId) : undefined;
+    const [row] = await attachRowPositions(
+      session,
+      ledger,
+      entry ? [entry] : [],
+    );
+    if (row?.date === date) {
+      return row.runningBalanceMinor - getSignedAmount(row);
+    }
+    const totals = await getTotalsThrough(repository, ledgerId, date);
+    const ownAmountMinor = row && row.date < date ? getSignedAmount(row) : 0;
+    return ledger.openingBalanceMinor + getNetAmount(totals) - ownAmountMinor;
+  });
+}

@@ -1,0 +1,55 @@
+import {getNetAmount, type EntryTotals} from '../domain/balances';
+import type {IsoDate} from '../domain/dates';
+import type {Ledger} from '../domain/model';
+import {
+  getRowWindow,
+  type RowWindow,
+  type RowWindowRequest,
+} from './ledgerRows';
+import {getLedgerTotals, getTotalsThrough} from './recordReads';
+import type {ServiceContext} from './serviceContext';
+
+export interface LedgerViewRequest extends RowWindowRequest {
+  ledgerId: string;
+  today: IsoDate;
+}
+
+/** The header and the rows of the grid, read from one state. */
+export interface LedgerView {
+  ledger: Ledger;
+  totals: EntryTotals;
+  /** Includes future rows. */
+  currentBalanceMinor: number;
+  clearedBalanceMinor: number;
+  /** Present only when future rows exist. */
+  todayBalanceMinor: number | undefined;
+  rowWindow: RowWindow;
+}
+
+/** Returns undefined when the ledger has been deleted. */
+export function readLedgerView(
+  context: ServiceContext,
+  {ledgerId, today, ...windowRequest}: LedgerViewRequest,
+): Promise<LedgerView | undefined> {
+  return context.storage.runRead(async session => {
+    const {repository} = session;
+    const ledger = await repository.findLedger(ledgerId);
+    if (!ledger) {
+      return undefined;
+    }
+    const {openingBalanceMinor} = ledger;
+    const totals = await getLedgerTotals(repository, ledgerId);
+    const todayTotals = await getTotalsThrough(repository, ledgerId, today);
+    const hasFutureRows = todayTotals.entryCount < totals.entryCount;
+    return {
+      ledger,
+      totals,
+      currentBalanceMinor: openingBalanceMinor + getNetAmount(totals),
+      clearedBalanceMinor: openingBalanceMinor + totals.clearedNetMinor,
+      todayBalanceMinor: hasFutureRows
+        ? openingBalanceMinor + getNetAmount(todayTotals)
+        : undefined,
+      rowWindow: await getRowWindow(context, session, ledger, windowRequest),
+    };
+  });
+}
