@@ -1,0 +1,7 @@
+// Defines crypto.getRandomValues, which uuid calls and Hermes lacks.
+import 'react-native-get-random-values';
+import {v4} from 'uuid';
+
+export function generateId(): string {
+  return v4();
+}
