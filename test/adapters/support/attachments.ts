@@ -1,0 +1,3 @@
+export function buildAttachment(name) {
+  return {path: `/cache/exports/${name}`, name, mimeType: 'text/csv'};
+}
