@@ -1,0 +1,14 @@
+import {execFileSync} from 'node:child_process';
+
+export const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
+
+/** Returns the script's standard output. Throws when its exit code is not 0. */
+export function runNodeScript(
+  scriptPath: string,
+  scriptArguments: readonly string[],
+): string {
+  return execFileSync(process.execPath, [scriptPath, ...scriptArguments], {
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
