@@ -2,9 +2,14 @@
  * Reads amounts that the user types or pastes. Both "." and "," work as the
  * decimal mark, because some keypads offer only one of them.
  */
-import type {Currency} from './currencies';
+import {getCurrency, type Currency} from './currencies';
 import type {NumberSeparators} from './locale';
-import {MAX_INTEGER_DIGITS, toMinorUnits} from './money';
+import {
+  formatDecimal,
+  MAX_INTEGER_DIGITS,
+  negateAmount,
+  toMinorUnits,
+} from './money';
 
 export type AmountErrorCode =
   | 'empty'
@@ -58,13 +63,6 @@ function getDeviceMark({decimalSeparator}: NumberSeparators): string {
   return decimalSeparator === ',' ? ',' : '.';
 }
 
-function hasTooManyIntegerDigits(integerText: string): boolean {
-  return (
-    integerText.replace(/\D/g, '').replace(/^0+/, '').length >
-    MAX_INTEGER_DIGITS
-  );
-}
-
 function splitAmountDigits(
   text: string,
   deviceMark: string,
@@ -111,7 +109,7 @@ export function parseAmount(
   if (digits.fractionDigits.length > currency.minorDigits) {
     return {isValid: false, errorCode: 'tooManyDecimals'};
   }
-  if (hasTooManyIntegerDigits(digits.integerDigits)) {
+  if (digits.integerDigits.replace(/^0+/, '').length > MAX_INTEGER_DIGITS) {
     return {isValid: false, errorCode: 'tooLarge'};
   }
   return {
@@ -125,10 +123,12 @@ export function parseAmount(
 }
 
 /**
- * Returns why an amount field must refuse the edit that produced `input`, or
- * undefined when `input` is valid or can become valid with further typing.
+ * Returns why an amount field must refuse the edit from `previousInput` to
+ * `input`, or undefined when `input` is valid or can become valid with further
+ * typing. Deleting one character is never refused.
  */
 export function findAmountInputError(
+  previousInput: string,
   input: string,
   currency: Currency,
   separators: NumberSeparators,
@@ -141,8 +141,64 @@ export function findAmountInputError(
   ) {
     return undefined;
   }
+  const isDeletion = previousInput
+    .split('')
+    .some(
+      (_, index) =>
+        previousInput.slice(0, index) + previousInput.slice(index + 1) ===
+        input,
+    );
   const isIncomplete =
     result.errorCode === 'malformed' &&
     /^[\d., ]*$/.test(normalizeAmountText(input, currency));
-  return isIncomplete ? undefined : result.errorCode;
+  return isDeletion || isIncomplete ? undefined : result.errorCode;
+}
+
+/** Returns the amount in a field, or 0 while its text is empty or invalid. */
+export function getEnteredAmount(
+  input: string,
+  currencyCode: string,
+  separators: NumberSeparators,
+): number {
+  const result = parseAmount(input, getCurrency(currencyCode), separators);
+  return result.isValid ? result.amountMinor : 0;
+}
+
+/** Returns the signed balance of an amount field and its overdrawn switch. */
+export function getEnteredBalance(
+  input: string,
+  isOverdrawn: boolean,
+  currencyCode: string,
+  separators: NumberSeparators,
+): number {
+  const amountMinor = getEnteredAmount(input, currencyCode, separators);
+  return isOverdrawn ? negateAmount(amountMinor) : amountMinor;
+}
+
+/**
+ * Rewrites a field's text for another currency, keeping its face value: "100.00"
+ * in USD becomes "100" in JPY. A fraction that does not fit stays, for
+ * validation to report.
+ */
+export function adaptAmountInput(
+  input: string,
+  fromCurrency: Currency,
+  toCurrency: Currency,
+  separators: NumberSeparators,
+): string {
+  const result = parseAmount(input, fromCurrency, separators);
+  if (!result.isValid) {
+    return input;
+  }
+  const [integerDigits, fraction = ''] = formatDecimal(
+    result.amountMinor,
+    fromCurrency,
+  ).split('.');
+  const fractionDigits = fraction
+    .replace(/0+$/, '')
+    .padEnd(toCurrency.minorDigits, '0');
+  return (
+    integerDigits +
+    (fractionDigits && separators.decimalSeparator + fractionDigits)
+  );
 }

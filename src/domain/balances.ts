@@ -76,3 +76,21 @@ export function calculateRunningBalances(
     return {...entry, rowNumber, runningBalanceMinor};
   });
 }
+
+/** Returns an upper bound of the magnitude of every running balance, without reading a row. */
+export function calculateBalanceBound(
+  openingBalanceMinor: number,
+  summaries: readonly MonthSummary[],
+): number {
+  let balanceMinor = openingBalanceMinor;
+  let boundMinor = Math.abs(balanceMinor);
+  for (const summary of summaries) {
+    boundMinor = Math.max(
+      boundMinor,
+      balanceMinor + summary.depositsMinor,
+      summary.paymentsMinor - balanceMinor,
+    );
+    balanceMinor += getNetAmount(summary);
+  }
+  return boundMinor;
+}

@@ -105,3 +105,7 @@ export function intersectRanges(
     endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
   };
 }
+
+export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
+  return getMonth(getPeriodRange(`${month}-01`, 'month', monthCount).startDate);
+}

@@ -6,7 +6,7 @@ export interface EntryFilter {
   /** Matches part of the description, reference, category or memo, or the exact amount. */
   text?: string;
   range?: DateRange;
-  types?: readonly EntryType[];
+  types?: EntryType[];
   cleared?: boolean;
   /** Matches the whole category, ignoring case; '' matches uncategorized entries. */
   category?: string;
@@ -23,4 +23,16 @@ export function isFilterActive({
     text.trim() !== '' ||
     Object.values(conditions).some(value => value !== undefined)
   );
+}
+
+/** Adds or removes a type. Removing the last one removes the condition. */
+export function toggleFilterType(
+  filter: EntryFilter,
+  type: EntryType,
+): EntryFilter {
+  const {types = []} = filter;
+  const nextTypes = types.includes(type)
+    ? types.filter(other => other !== type)
+    : [...types, type];
+  return {...filter, types: nextTypes.length > 0 ? nextTypes : undefined};
 }

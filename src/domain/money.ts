@@ -84,3 +84,11 @@ export function formatMoney(
     (fractionDigits && decimalSeparator + fractionDigits)
   );
 }
+
+/** Formats a count with thousands separators. */
+export function formatInteger(
+  value: number,
+  {groupingSeparator}: NumberSeparators,
+): string {
+  return String(value).replace(THOUSANDS_BOUNDARY, groupingSeparator);
+}

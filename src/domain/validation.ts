@@ -74,21 +74,29 @@ export function validateEntryDate(
     : undefined;
 }
 
+export type EntryTextFieldName =
+  'description' | 'reference' | 'category' | 'memo';
+
+export function validateEntryText(
+  field: EntryTextFieldName,
+  text: string,
+): ValidationResult {
+  const validateText =
+    field === 'description' ? validateRequiredText : validateLength;
+  return validateText(field, text, MAX_LENGTH[field]);
+}
+
 export function validateEntry(
   fields: EntryFields,
   ledger: Ledger,
 ): RuleViolation[] {
   return collectViolations([
     validateAmount('amountMinor', fields.amountMinor, ledger.currency),
-    validateRequiredText(
-      'description',
-      fields.description,
-      MAX_LENGTH.description,
-    ),
+    validateEntryText('description', fields.description),
     validateEntryDate(fields.date, ledger),
-    validateLength('reference', fields.reference, MAX_LENGTH.reference),
-    validateLength('category', fields.category, MAX_LENGTH.category),
-    validateLength('memo', fields.memo, MAX_LENGTH.memo),
+    validateEntryText('reference', fields.reference),
+    validateEntryText('category', fields.category),
+    validateEntryText('memo', fields.memo),
   ]);
 }
 
@@ -102,9 +110,13 @@ export function validateFileName(name: string): ValidationResult {
   return validateRequiredText('name', name, MAX_LENGTH.fileName);
 }
 
+export function validateLedgerName(name: string): ValidationResult {
+  return validateRequiredText('name', name, MAX_LENGTH.ledgerName);
+}
+
 export function validateLedger(ledger: Ledger): RuleViolation[] {
   return collectViolations([
-    validateRequiredText('name', ledger.name, MAX_LENGTH.ledgerName),
+    validateLedgerName(ledger.name),
     validateCurrency(ledger.currency) ??
       validateMagnitude(
         'openingBalanceMinor',
@@ -128,4 +140,16 @@ export function validateLedgerTotal(
   return totalMinor > MAX_LEDGER_TOTAL_MINOR
     ? {code: 'ledgerTotalLimit'}
     : undefined;
+}
+
+/** For a ledger that has entries: their stored minor units must keep their face value. */
+export function validateCurrencyChange(
+  fromCode: string,
+  toCode: string,
+): ValidationResult {
+  const hasSameDigits =
+    getCurrency(fromCode).minorDigits === getCurrency(toCode).minorDigits;
+  return hasSameDigits
+    ? undefined
+    : {code: 'currencyNeedsEmptyLedger', field: 'currency'};
 }

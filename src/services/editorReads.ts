@@ -1,11 +1,35 @@
 /** What the entry editor reads to assist typing. */
 import {getNetAmount, getSignedAmount} from '../domain/balances';
 import type {IsoDate} from '../domain/dates';
+import type {Entry, Ledger} from '../domain/model';
 import {findNextCheckNumber, type PayeeSuggestion} from '../domain/suggestions';
 import {foldCase} from '../domain/text';
 import {getLedger, getTotalsThrough} from './recordReads';
 import {attachRowPositions} from './rowPositions';
 import type {ServiceContext} from './serviceContext';
+
+export interface EditorRecords {
+  ledger: Ledger;
+  /** The other ledgers of the file, with which a transfer is possible. */
+  otherLedgers: Ledger[];
+  /** The other side, when the edited or duplicated entry is a transfer. */
+  counterpart: Entry | undefined;
+}
+
+export function readEditorRecords(
+  context: ServiceContext,
+  {ledgerId, entry}: {ledgerId: string; entry?: Entry},
+): Promise<EditorRecords> {
+  return context.storage.runRead(async ({repository}) => {
+    const ledger = await getLedger(repository, ledgerId);
+    const fileLedgers = await repository.listLedgers(ledger.fileId);
+    return {
+      ledger,
+      otherLedgers: fileLedgers.filter(({id}) => id !== ledgerId),
+      counterpart: entry && (await repository.findCounterpart(entry)),
+    };
+  });
+}
 
 export interface EntrySuggestions {
   payees: PayeeSuggestion[];

@@ -1,6 +1,7 @@
 import type {Entry, EntryFields} from '../domain/model';
 import {RuleViolationError} from '../domain/ruleViolation';
 import {resolveCounterpartAmount} from '../domain/transfers';
+import type {LedgerRepository} from '../ports/ledgerRepository';
 import {
   applyEntryChanges,
   deleteStoredEntry,
@@ -28,47 +29,81 @@ export function createEntry(
   );
 }
 
+/** Returns the date and amount that the other side of a transfer takes when `entry` changes. */
+async function getCounterpartChanges(
+  repository: LedgerRepository,
+  entry: Entry,
+  counterpart: Entry,
+  changes: EntryChanges,
+) {
+  const {date, type, amountMinor} = {...entry, ...changes};
+  if (type !== entry.type) {
+    throw new RuleViolationError({code: 'transferTypeFixed', field: 'type'});
+  }
+  const unchangedAmountMinor =
+    amountMinor === entry.amountMinor ? counterpart.amountMinor : undefined;
+  return {
+    date,
+    amountMinor: resolveCounterpartAmount({
+      ledger: await getLedger(repository, entry.ledgerId),
+      amountMinor,
+      counterpartLedger: await getLedger(repository, counterpart.ledgerId),
+      counterpartAmountMinor:
+        changes.counterpartAmountMinor ?? unchangedAmountMinor,
+    }),
+  };
+}
+
+export function wouldChangeClearedCounterpart(
+  context: ServiceContext,
+  entryId: string,
+  changes: EntryChanges,
+): Promise<boolean> {
+  return context.storage.runRead(async ({repository}) => {
+    const entry = await getEntry(repository, entryId);
+    const counterpart = await repository.findCounterpart(entry);
+    if (!counterpart?.cleared) {
+      return false;
+    }
+    const {date, amountMinor} = await getCounterpartChanges(
+      repository,
+      entry,
+      counterpart,
+      changes,
+    );
+    return date !== counterpart.date || amountMinor !== counterpart.amountMinor;
+  });
+}
+
 /** Changes an entry. The other side of a transfer follows its date and amount. */
 export function updateEntry(
   context: ServiceContext,
   entryId: string,
-  {counterpartAmountMinor, ...changes}: EntryChanges,
+  changes: EntryChanges,
 ): Promise<EntryRevision[]> {
   return context.storage.runInTransaction(async ({repository}) => {
     const entry = await getEntry(repository, entryId);
     const counterpart = await repository.findCounterpart(entry);
-    const revision = await applyEntryChanges(
-      context,
-      repository,
-      entry,
-      changes,
-    );
-    if (!counterpart) {
-      return [revision];
+    const revisions = [
+      await applyEntryChanges(context, repository, entry, changes),
+    ];
+    if (counterpart) {
+      const counterpartChanges = await getCounterpartChanges(
+        repository,
+        entry,
+        counterpart,
+        changes,
+      );
+      revisions.push(
+        await applyEntryChanges(
+          context,
+          repository,
+          counterpart,
+          counterpartChanges,
+        ),
+      );
     }
-
-    const {date, type, amountMinor} = {...entry, ...changes};
-    if (type !== entry.type) {
-      throw new RuleViolationError({code: 'transferTypeFixed', field: 'type'});
-    }
-    const unchangedAmountMinor =
-      amountMinor === entry.amountMinor ? counterpart.amountMinor : undefined;
-    const counterpartRevision = await applyEntryChanges(
-      context,
-      repository,
-      counterpart,
-      {
-        date,
-        amountMinor: resolveCounterpartAmount({
-          ledger: await getLedger(repository, entry.ledgerId),
-          amountMinor,
-          counterpartLedger: await getLedger(repository, counterpart.ledgerId),
-          counterpartAmountMinor:
-            counterpartAmountMinor ?? unchangedAmountMinor,
-        }),
-      },
-    );
-    return [revision, counterpartRevision];
+    return revisions;
   });
 }
 

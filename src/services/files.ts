@@ -11,13 +11,18 @@ import {
 } from './recordWrites';
 import {getTimestamp, type ServiceContext} from './serviceContext';
 
-export interface FileContents {
+/** What the title and tabs of a file show. Editing an entry leaves it equal. */
+export interface FileOutline {
+  id: string;
+  name: string;
+  /** In slot order. */
+  ledgers: Pick<Ledger, 'id' | 'name'>[];
+}
+
+export interface FileSummary {
   file: LedgerFile;
   /** In slot order. */
   ledgers: Ledger[];
-}
-
-export interface FileSummary extends FileContents {
   entryCount: number;
   /** The sum of the current balances in each currency, in slot order. */
   balances: {currency: string; balanceMinor: number}[];
@@ -58,14 +63,19 @@ export function listFileSummaries(
   });
 }
 
-export function readFileContents(
+export function readFileOutline(
   context: ServiceContext,
   fileId: string,
-): Promise<FileContents> {
-  return context.storage.runRead(async ({repository}) => ({
-    file: await getFile(repository, fileId),
-    ledgers: await repository.listLedgers(fileId),
-  }));
+): Promise<FileOutline> {
+  return context.storage.runRead(async ({repository}) => {
+    const file = await getFile(repository, fileId);
+    const ledgers = await repository.listLedgers(fileId);
+    return {
+      id: file.id,
+      name: file.name,
+      ledgers: ledgers.map(({id, name}) => ({id, name})),
+    };
+  });
 }
 
 /** Creates a file with its first ledger. */

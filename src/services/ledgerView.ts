@@ -1,5 +1,10 @@
-import {getNetAmount, type EntryTotals} from '../domain/balances';
+import {
+  calculateBalanceBound,
+  getNetAmount,
+  type EntryTotals,
+} from '../domain/balances';
 import type {IsoDate} from '../domain/dates';
+import type {EntryFilter} from '../domain/entryFilter';
 import type {Ledger} from '../domain/model';
 import {
   getRowWindow,
@@ -23,6 +28,10 @@ export interface LedgerView {
   clearedBalanceMinor: number;
   /** Present only when future rows exist. */
   todayBalanceMinor: number | undefined;
+  /** No running balance has a larger magnitude. */
+  balanceBoundMinor: number;
+  /** The filter that `rowWindow` was read with. */
+  filter: EntryFilter | undefined;
   rowWindow: RowWindow;
 }
 
@@ -49,6 +58,11 @@ export function readLedgerView(
       todayBalanceMinor: hasFutureRows
         ? openingBalanceMinor + getNetAmount(todayTotals)
         : undefined,
+      balanceBoundMinor: calculateBalanceBound(
+        openingBalanceMinor,
+        await repository.listMonthSummaries(ledgerId),
+      ),
+      filter: windowRequest.filter,
       rowWindow: await getRowWindow(context, session, ledger, windowRequest),
     };
   });

@@ -1,8 +1,7 @@
-import {getCurrency} from '../domain/currencies';
 import type {Ledger} from '../domain/model';
 import {assertNoViolation, RuleViolationError} from '../domain/ruleViolation';
 import {normalizeText} from '../domain/text';
-import {validateLedger} from '../domain/validation';
+import {validateCurrencyChange, validateLedger} from '../domain/validation';
 import type {LedgerRepository} from '../ports/ledgerRepository';
 import {getLedger} from './recordReads';
 import {
@@ -35,15 +34,9 @@ async function assertEntriesFit(
   if (!firstEntry) {
     return;
   }
-  if (
-    getCurrency(changedLedger.currency).minorDigits !==
-    getCurrency(storedLedger.currency).minorDigits
-  ) {
-    throw new RuleViolationError({
-      code: 'currencyNeedsEmptyLedger',
-      field: 'currency',
-    });
-  }
+  assertNoViolation(
+    validateCurrencyChange(storedLedger.currency, changedLedger.currency),
+  );
   if (changedLedger.openingDate > firstEntry.date) {
     throw new RuleViolationError({
       code: 'afterFirstEntry',

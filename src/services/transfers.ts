@@ -64,13 +64,3 @@ export function createTransfer(
     return entry;
   });
 }
-
-/** Returns the other side of `entry`, or undefined when it is not a transfer. */
-export function readCounterpart(
-  context: ServiceContext,
-  entry: Entry,
-): Promise<Entry | undefined> {
-  return context.storage.runRead(({repository}) =>
-    repository.findCounterpart(entry),
-  );
-}

@@ -1,0 +1,44 @@
+import {useFormatters} from '../context/FormatProvider';
+import type {ColorName} from '../theme/colors';
+import {Text, type TextProps} from './Text';
+
+/** A 'balance' is red when negative. A 'change' is always signed, and green when positive. */
+type MoneyKind = 'balance' | 'change';
+
+export interface MoneyTextProps extends TextProps {
+  amountMinor: number;
+  currency: string;
+  kind?: MoneyKind;
+}
+
+function getMoneyColor(amountMinor: number, kind: MoneyKind): ColorName {
+  if (kind === 'change') {
+    return amountMinor > 0 ? 'success' : 'text';
+  }
+  return amountMinor < 0 ? 'error' : 'text';
+}
+
+/** An amount on one line. Where the layout leaves too little room, it shrinks rather than being cut off. */
+export function MoneyText({
+  amountMinor,
+  currency,
+  kind = 'balance',
+  ...textProps
+}: MoneyTextProps) {
+  const {formatMoney} = useFormatters();
+  return (
+    <Text
+      isTabular
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      weight="semibold"
+      color={getMoneyColor(amountMinor, kind)}
+      {...textProps}>
+      {formatMoney(
+        amountMinor,
+        currency,
+        kind === 'change' ? 'always' : 'auto',
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,153 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type LayoutChangeEvent} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ANIMATION_DURATION_MS, MAX_WIDTH, RADIUS} from '../../theme/metrics';
+import {createStyles} from '../../theme/theme';
+import {IconButton} from '../IconButton';
+import {useFocusedInputScroll} from '../layout/useFocusedInputScroll';
+import {useLayout} from '../layout/useLayout';
+import {Text} from '../Text';
+
+const ANIMATION_CONFIGS = {duration: ANIMATION_DURATION_MS};
+const TOP_GAP = 8;
+
+interface SheetPanelProps {
+  title: string;
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+  isPadded: boolean;
+  canDragToClose: boolean;
+  onRequestClose(): void;
+}
+
+function useMeasuredHeight(initialHeight: number) {
+  const [height, setHeight] = useState(initialHeight);
+  const handleLayout = (event: LayoutChangeEvent) =>
+    setHeight(Math.ceil(event.nativeEvent.layout.height));
+  return [height, handleLayout] as const;
+}
+
+/**
+ * The snap point is the measured height of the header, content and footer.
+ * The library's dynamic sizing is not used, because its footer overlaps the
+ * scroll view and would cover the focused field.
+ */
+export function SheetPanel({
+  title,
+  headerAction,
+  footer,
+  isPadded,
+  canDragToClose,
+  onRequestClose,
+  children,
+}: PropsWithChildren<SheetPanelProps>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {width, isShort} = useLayout();
+  const {scrollRef, contentRef, handleViewportLayout} =
+    useFocusedInputScroll<BottomSheetScrollViewMethods>();
+  const [headerHeight, handleHeaderLayout] = useMeasuredHeight(60);
+  const [contentHeight, handleContentLayout] = useMeasuredHeight(160);
+  const [footerHeight, handleFooterLayout] = useMeasuredHeight(0);
+  const snapPoints = useMemo(
+    () => [headerHeight + contentHeight + footerHeight],
+    [headerHeight, contentHeight, footerHeight],
+  );
+  const sideMargin = Math.max(0, (width - MAX_WIDTH.sheet) / 2);
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      enablePanDownToClose={canDragToClose}
+      animationConfigs={ANIMATION_CONFIGS}
+      topInset={insets.top + TOP_GAP}
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      android_keyboardInputMode="adjustPan"
+      handleComponent={null}
+      backgroundComponent={null}
+      onClose={onRequestClose}
+      containerStyle={{
+        marginLeft: insets.left + sideMargin,
+        marginRight: insets.right + sideMargin,
+      }}
+      style={styles.sheet}>
+      <View onLayout={handleHeaderLayout}>
+        {!isShort && <View style={styles.handle} />}
+        <View style={styles.titleRow}>
+          <Text
+            role="heading"
+            size="title"
+            weight="semibold"
+            numberOfLines={2}
+            style={styles.title}>
+            {title}
+          </Text>
+          {headerAction}
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onRequestClose}
+          />
+        </View>
+      </View>
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleViewportLayout}>
+        <View
+          ref={contentRef}
+          onLayout={handleContentLayout}
+          style={isPadded && styles.paddedContent}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      <View
+        onLayout={handleFooterLayout}
+        style={[
+          footer !== undefined && styles.footer,
+          {paddingBottom: Math.max(insets.bottom, isShort ? 8 : 16)},
+        ]}>
+        {footer}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  sheet: {
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.sheet,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: 8,
+    borderRadius: 2,
+    opacity: 0.55,
+    backgroundColor: colors.outline,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 16,
+    paddingRight: 4,
+  },
+  title: {flex: 1, marginVertical: 8},
+  paddedContent: {gap: 12, paddingHorizontal: 16, paddingVertical: 4},
+  footer: {gap: 8, paddingHorizontal: 16, paddingTop: 12},
+}));

@@ -1,0 +1,47 @@
+export const entry = {
+  title: {new: 'New entry', duplicate: 'New entry', edit: 'Edit entry'},
+  transferTitle: {
+    new: 'New transfer',
+    duplicate: 'New transfer',
+    edit: 'Edit transfer',
+  },
+  type: 'Type',
+  amount: 'Amount',
+  balanceAfter: 'Balance after this entry: {{balance}}',
+  description: 'Payee or description',
+  date: 'Date',
+  reference: 'Check/Ref no.',
+  useCheckNumber: 'Use {{number}}',
+  category: 'Category',
+  memo: 'Memo',
+  cleared: 'Cleared',
+  clearedHint: 'It is on your bank statement',
+  saveAndNew: 'Save & new',
+  saved: 'Entry saved',
+  delete: 'Delete entry',
+  openingDate: {
+    move: 'Move opening date',
+    title: 'Open {{ledgerName}} on {{date}}',
+    explanation:
+      'The opening balance of {{balance}} on {{openingDate}} already includes everything before it. Enter the balance on the new date, so that nothing counts twice.',
+    balance: 'Balance at the start of {{date}}',
+  },
+  transfer: {
+    toggle: 'Transfer',
+    direction: 'Direction',
+    send: 'Send',
+    receive: 'Receive',
+    toLedger: 'To ledger',
+    fromLedger: 'From ledger',
+    to: 'Transfer to {{ledgerName}}',
+    from: 'Transfer from {{ledgerName}}',
+    counterpartAmount: 'Amount in {{ledgerName}} ({{currency}})',
+    counterpartAmountHint:
+      'Nothing is converted: enter the amount your bank used.',
+    editHint: 'The date and amount change in both ledgers.',
+    clearedTitle: 'Change a cleared transfer?',
+    clearedMessage:
+      'The other side of this transfer is already cleared, and will change too.',
+    clearedConfirm: 'Change both',
+  },
+};

@@ -1,0 +1,30 @@
+export const files = {
+  title: 'Files',
+  newFile: 'New file',
+  settings: 'Settings',
+  menu: 'More options',
+  fileMenu: 'Options for {{name}}',
+  importCsv: 'Import CSV',
+  restore: 'Restore from a backup',
+  empty: {
+    title: 'No ledger files yet',
+    message:
+      'A file holds up to five ledgers, such as checking, savings and cash.',
+  },
+  sort: {title: 'Sort by', modified: 'Last modified', name: 'Name'},
+  modifiedToday: 'Modified today',
+  modifiedOn: 'Modified {{date}}',
+  name: 'Name',
+  namePlaceholder: 'Studio {{year}}',
+  defaultCurrency: 'Default currency',
+  defaultCurrencyHint: 'Each ledger can have its own currency.',
+  create: 'Create',
+  rename: 'Rename',
+  renameTitle: 'Rename file',
+  saveAsCopy: 'Save as copy',
+  copying: 'Copying the file…',
+  copied: 'Saved as “{{name}}”',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage:
+    'This deletes its {{ledgers}} and {{entries}}. It can’t be undone.',
+};
