@@ -1,0 +1,158 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useLayout} from '../../../components/layout/useLayout';
+import type {LedgerRow} from '../../../domain/balances';
+import {ROW_WINDOW_SIZE, type RowWindow} from '../../../services/ledgerRows';
+import {PlaceholderRow} from './PlaceholderRow';
+import {getSpanStart, isWithinSpan, listSpanIndexes} from './rowSpan';
+
+/** The window is read again each time the viewport has moved by this many rows. */
+const WINDOW_STEP = ROW_WINDOW_SIZE / 4;
+
+/** A new object asks the list to bring that row into view. */
+export interface ScrollTarget {
+  rowIndex: number;
+  isAlignedToTop?: boolean;
+}
+
+interface RowListProps {
+  rowWindow: RowWindow;
+  rowHeight: number;
+  scrollTarget: ScrollTarget | undefined;
+  /** A row to keep in view when the keyboard shrinks the list. */
+  pinnedEntryId?: string;
+  renderRow(row: LedgerRow, rowIndex: number): ReactElement;
+  onTopIndexChange(topIndex: number): void;
+  onCenterIndexChange(centerIndex: number): void;
+}
+
+/** A virtualized list of equal rows that opens at the newest. Rows outside `rowWindow` are placeholders. */
+export function RowList({
+  rowWindow,
+  rowHeight,
+  scrollTarget,
+  pinnedEntryId,
+  renderRow,
+  onTopIndexChange,
+  onCenterIndexChange,
+}: RowListProps) {
+  const {rows, startIndex} = rowWindow;
+  const rowCount = rowWindow.matchTotals.entryCount;
+  const {height: windowHeight} = useLayout();
+  const listRef = useRef<FlashListRef<number>>(null);
+  const [spanStart, setSpanStart] = useState(() =>
+    getSpanStart(rowCount - 1, rowCount),
+  );
+  // A jump out of the span remounts the list at `rowIndex`.
+  const [mount, setMount] = useState({key: 0, rowIndex: rowCount - 1});
+  const [previousTarget, setPreviousTarget] = useState(scrollTarget);
+  const rowIndexes = useMemo(
+    () => listSpanIndexes(spanStart, rowCount),
+    [spanStart, rowCount],
+  );
+
+  function remountAt(rowIndex: number) {
+    setSpanStart(getSpanStart(rowIndex, rowCount));
+    setMount({key: mount.key + 1, rowIndex});
+  }
+
+  if (scrollTarget !== previousTarget) {
+    setPreviousTarget(scrollTarget);
+    if (
+      scrollTarget &&
+      !isWithinSpan(scrollTarget.rowIndex, spanStart, rowCount)
+    ) {
+      remountAt(scrollTarget.rowIndex);
+    }
+  } else if (spanStart > 0 && spanStart >= rowCount) {
+    remountAt(rowCount - 1);
+  }
+
+  function scrollIntoView({rowIndex, isAlignedToTop = false}: ScrollTarget) {
+    const list = listRef.current;
+    const index = rowIndex - spanStart;
+    const rowLayout = list?.getLayout(index);
+    if (!list || !rowLayout) {
+      return;
+    }
+    const rowOffset = rowLayout.y - list.getAbsoluteLastScrollOffset();
+    const isVisible =
+      rowOffset >= 0 && rowOffset + rowHeight <= list.getWindowSize().height;
+    if (isAlignedToTop || !isVisible) {
+      list.scrollToIndex({index, viewPosition: isAlignedToTop ? 0 : 0.5});
+    }
+  }
+
+  const scrollToTarget = useEffectEvent(scrollIntoView);
+  useEffect(() => {
+    if (scrollTarget) {
+      scrollToTarget(scrollTarget);
+    }
+  }, [scrollTarget]);
+
+  function handleViewportChange() {
+    const visibleRange = listRef.current?.computeVisibleIndices();
+    if (!visibleRange || visibleRange.startIndex < 0) {
+      return;
+    }
+    const topIndex = spanStart + visibleRange.startIndex;
+    const centerIndex =
+      spanStart + (visibleRange.startIndex + visibleRange.endIndex) / 2;
+    onTopIndexChange(topIndex);
+    onCenterIndexChange(Math.round(centerIndex / WINDOW_STEP) * WINDOW_STEP);
+    if (!isWithinSpan(topIndex, spanStart, rowCount)) {
+      setSpanStart(getSpanStart(topIndex, rowCount));
+    }
+  }
+
+  function handleLayout() {
+    const pinnedOffset = rows.findIndex(row => row.id === pinnedEntryId);
+    if (pinnedOffset >= 0) {
+      // FlashList takes its new size after this event.
+      requestAnimationFrame(() =>
+        scrollIntoView({rowIndex: startIndex + pinnedOffset}),
+      );
+    }
+  }
+
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[
+        styles.list,
+        {height: Math.min(rowCount * rowHeight, windowHeight)},
+      ]}>
+      <FlashList
+        key={mount.key}
+        ref={listRef}
+        data={rowIndexes}
+        keyExtractor={String}
+        initialScrollIndex={Math.min(mount.rowIndex, rowCount - 1) - spanStart}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        onLoad={handleViewportChange}
+        onScroll={handleViewportChange}
+        renderItem={({item: rowIndex}) => {
+          const row = rows[rowIndex - startIndex];
+          return row ? (
+            renderRow(row, rowIndex)
+          ) : (
+            <PlaceholderRow height={rowHeight} />
+          );
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flexShrink: 1},
+});

@@ -1,0 +1,104 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useLayout} from '../../../../components/layout/useLayout';
+import {MoneyText} from '../../../../components/MoneyText';
+import {Text} from '../../../../components/Text';
+import type {LedgerView} from '../../../../services/ledgerView';
+import {MIN_TOUCH_SIZE} from '../../../../theme/metrics';
+import {createStyles} from '../../../../theme/theme';
+import {COLUMNS, type TableLayout} from '../gridLayout';
+import {MonthButton, type MonthButtonProps} from '../MonthButton';
+import {useCellStyle} from './cellStyles';
+
+export function HeadingRow({
+  layout,
+  monthButtonProps,
+}: {
+  layout: TableLayout;
+  monthButtonProps: MonthButtonProps;
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {isShort} = useLayout();
+  const getCellStyle = useCellStyle(layout);
+  const textSize = layout.textSize === 'body' ? 'small' : 'caption';
+
+  return (
+    <View style={[styles.row, isShort && styles.shortRow]}>
+      {COLUMNS.map(column =>
+        column === 'date' ? (
+          <MonthButton
+            key={column}
+            {...monthButtonProps}
+            label={t('ledger.column.date')}
+            textSize={textSize}
+            style={getCellStyle(column)}
+          />
+        ) : (
+          <View key={column} style={getCellStyle(column)}>
+            <Text
+              size={textSize}
+              weight="semibold"
+              color="secondaryText"
+              numberOfLines={2}
+              style={[styles.heading, column === 'cleared' && styles.centered]}>
+              {t(`ledger.column.${column}`)}
+            </Text>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+export function TotalsRow({
+  layout,
+  view,
+}: {
+  layout: TableLayout;
+  view: LedgerView;
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {isShort} = useLayout();
+  const getCellStyle = useCellStyle(layout);
+  const {matchTotals} = view.rowWindow;
+  const moneyProps = {currency: view.ledger.currency, size: layout.textSize};
+
+  return (
+    <View
+      accessible
+      style={[styles.row, styles.totalsRow, isShort && styles.shortRow]}>
+      <Text size={layout.textSize} weight="semibold" style={styles.totalsLabel}>
+        {t(
+          matchTotals.entryCount < view.totals.entryCount
+            ? 'ledger.filteredTotals'
+            : 'ledger.totals',
+        )}
+      </Text>
+      <View style={getCellStyle('payment')}>
+        <MoneyText {...moneyProps} amountMinor={matchTotals.paymentsMinor} />
+      </View>
+      <View style={getCellStyle('deposit')}>
+        <MoneyText
+          {...moneyProps}
+          amountMinor={matchTotals.depositsMinor}
+          color="success"
+        />
+      </View>
+      <View style={getCellStyle('cleared')} />
+      <View style={getCellStyle('balance')}>
+        <MoneyText {...moneyProps} amountMinor={view.currentBalanceMinor} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row'},
+  shortRow: {minHeight: 24},
+  heading: {flexShrink: 1},
+  centered: {textAlign: 'center'},
+  totalsRow: {borderTopWidth: 1, borderColor: colors.divider},
+  totalsLabel: {flex: 1, alignSelf: 'center', paddingHorizontal: 12},
+}));

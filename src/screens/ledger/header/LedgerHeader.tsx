@@ -1,0 +1,122 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {IconButton} from '../../../components/IconButton';
+import {useLayout} from '../../../components/layout/useLayout';
+import {
+  CurrentBalance,
+  OpeningAndClearedBalances,
+  TodayBalance,
+  type HeaderProps,
+} from './BalanceFigures';
+import {InlineToolbar} from './InlineToolbar';
+import {TOOLBAR_ICONS} from './toolbarCommands';
+
+/** Window heights, divided by the font scale, below which the full card leaves too few rows. */
+const MIN_HEIGHT_FOR_CARD = 540;
+const MIN_HEIGHT_FOR_CARD_AND_SEARCH = 720;
+
+function OneLineHeader({view, onCommand}: HeaderProps) {
+  const {t} = useTranslation();
+  const {isWide} = useLayout();
+  return (
+    <View style={styles.line}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scrollingFigures}>
+        <CurrentBalance view={view} isCompact />
+        <TodayBalance view={view} />
+        <OpeningAndClearedBalances view={view} onCommand={onCommand} />
+      </ScrollView>
+      {isWide ? (
+        <InlineToolbar onCommand={onCommand} />
+      ) : (
+        <IconButton
+          icon={TOOLBAR_ICONS.reconcile}
+          color="accent"
+          label={t('ledger.toolbar.reconcile')}
+          onPress={() => onCommand('reconcile')}
+        />
+      )}
+    </View>
+  );
+}
+
+function TabletHeader({view, onCommand}: HeaderProps) {
+  return (
+    <Card style={[styles.card, styles.wrappingRow]}>
+      <View style={[styles.wrappingRow, styles.tabletFigures]}>
+        <CurrentBalance view={view} />
+        <TodayBalance view={view} />
+        <OpeningAndClearedBalances view={view} onCommand={onCommand} />
+      </View>
+      <View style={styles.tabletToolbar}>
+        <InlineToolbar onCommand={onCommand} />
+      </View>
+    </Card>
+  );
+}
+
+function PhoneHeader({view, onCommand}: HeaderProps) {
+  const {t} = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.phoneRow, styles.bottomAligned]}>
+        <CurrentBalance view={view} />
+        <TodayBalance view={view} />
+      </View>
+      <View style={styles.phoneRow}>
+        <OpeningAndClearedBalances view={view} onCommand={onCommand} />
+        <Chip
+          icon={TOOLBAR_ICONS.reconcile}
+          label={t('ledger.toolbar.reconcile')}
+          onPress={() => onCommand('reconcile')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function LedgerHeader({
+  isSearching,
+  ...headerProps
+}: HeaderProps & {isSearching: boolean}) {
+  const {height, fontScale, isWide} = useLayout();
+  if (
+    height / fontScale <
+    (isSearching ? MIN_HEIGHT_FOR_CARD_AND_SEARCH : MIN_HEIGHT_FOR_CARD)
+  ) {
+    return <OneLineHeader {...headerProps} />;
+  }
+  return isWide ? (
+    <TabletHeader {...headerProps} />
+  ) : (
+    <PhoneHeader {...headerProps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: 12, gap: 8},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  scrollingFigures: {alignItems: 'center', gap: 16, paddingHorizontal: 4},
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 24,
+    rowGap: 8,
+  },
+  // On one line the figures take the spare width; a wrapped toolbar takes its whole line.
+  tabletFigures: {flexGrow: 100, maxWidth: '100%'},
+  tabletToolbar: {flexGrow: 1, maxWidth: '100%'},
+  phoneRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  bottomAligned: {alignItems: 'flex-end'},
+});

@@ -1,0 +1,3 @@
+export function ReconcileScreen() {
+  return null;
+}
