@@ -1,0 +1,73 @@
+/** Supplies the React Native APIs that the app and its libraries call and react-native-web lacks. */
+import {BackHandler, TextInput} from 'react-native';
+
+const MAX_TAP_DISTANCE = 12;
+
+type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
+
+/** Escape acts as Android's back button. */
+function emulateBackButton() {
+  const listeners = new Set<BackListener>();
+  BackHandler.addEventListener = (_eventName, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  };
+  window.addEventListener(
+    'keydown',
+    ({key, timeStamp}) => {
+      if (key === 'Escape') {
+        [...listeners].findLast(listener =>
+          listener({type: 'hardwareBackPress', timeStamp}),
+        );
+      }
+    },
+    {capture: true},
+  );
+}
+
+/** A browser scrolls even a clipped view to reveal a focused input; a phone does not. */
+function pinClippedViews() {
+  document.addEventListener(
+    'scroll',
+    ({target}) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflowY === 'hidden'
+      ) {
+        target.scrollTop = 0;
+      }
+    },
+    {capture: true},
+  );
+}
+
+/** A mouse drag ends in a click; a finger's swipe does not end in a tap. */
+function suppressClickAfterDrag() {
+  let pressPoint = {x: 0, y: 0};
+  document.addEventListener('pointerdown', ({x, y}) => (pressPoint = {x, y}), {
+    capture: true,
+  });
+  document.addEventListener(
+    'click',
+    event => {
+      const isFromPointer = event.detail > 0;
+      if (
+        isFromPointer &&
+        Math.hypot(event.x - pressPoint.x, event.y - pressPoint.y) >
+          MAX_TAP_DISTANCE
+      ) {
+        event.stopPropagation();
+      }
+    },
+    {capture: true},
+  );
+}
+
+export function fillReactNativeWebGaps(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+  emulateBackButton();
+  pinClippedViews();
+  suppressClickAfterDrag();
+}
