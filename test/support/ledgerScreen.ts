@@ -31,7 +31,7 @@ export function getRow(rowNumber) {
 export function getHeaderBalance() {
   return screen
     .getByLabelText(/current balance/)
-    .props.accessibilityLabel.split('current balance ')[1];
+    .props['aria-label'].split('current balance ')[1];
 }
 
 /** Picks a day, such as "March 4, 2027", in the month that the editor's calendar opens on. */
