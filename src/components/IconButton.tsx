@@ -1,6 +1,6 @@
+import {StyleSheet} from 'react-native';
 import type {ColorName} from '../theme/colors';
 import {MIN_TOUCH_SIZE, RADIUS} from '../theme/metrics';
-import {createStyles} from '../theme/theme';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -8,7 +8,6 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   color?: ColorName;
-  isOutlined?: boolean;
   disabled?: boolean;
   onPress(): void;
 }
@@ -17,23 +16,21 @@ export function IconButton({
   icon,
   label,
   color,
-  isOutlined = false,
   disabled,
   onPress,
 }: IconButtonProps) {
-  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, isOutlined && styles.outlined]}>
-      <Icon name={icon} color={color} size={isOutlined ? 20 : 24} />
+      style={styles.button}>
+      <Icon name={icon} color={color} />
     </Touchable>
   );
 }
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -41,5 +38,4 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  outlined: {borderWidth: 1, borderColor: colors.divider},
-}));
+});

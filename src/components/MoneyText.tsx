@@ -18,6 +18,19 @@ function getMoneyColor(amountMinor: number, kind: MoneyKind): ColorName {
   return amountMinor < 0 ? 'error' : 'text';
 }
 
+export function useMoneyString({
+  amountMinor,
+  currency,
+  kind,
+}: MoneyTextProps): string {
+  const {formatMoney} = useFormatters();
+  return formatMoney(
+    amountMinor,
+    currency,
+    kind === 'change' ? 'always' : 'auto',
+  );
+}
+
 /** An amount on one line. Where the layout leaves too little room, it shrinks rather than being cut off. */
 export function MoneyText({
   amountMinor,
@@ -25,7 +38,7 @@ export function MoneyText({
   kind = 'balance',
   ...textProps
 }: MoneyTextProps) {
-  const {formatMoney} = useFormatters();
+  const text = useMoneyString({amountMinor, currency, kind});
   return (
     <Text
       isTabular
@@ -34,11 +47,7 @@ export function MoneyText({
       weight="semibold"
       color={getMoneyColor(amountMinor, kind)}
       {...textProps}>
-      {formatMoney(
-        amountMinor,
-        currency,
-        kind === 'change' ? 'always' : 'auto',
-      )}
+      {text}
     </Text>
   );
 }

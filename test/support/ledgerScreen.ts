@@ -1,5 +1,5 @@
-import {screen} from '@testing-library/react-native';
-import {fillField, pressButton, pressByRole} from './renderApp';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {fillField, pressButton, pressByRole, runAndSettle} from './renderApp';
 
 const ROW_SENTENCE =
   /^Row (\d+), (\w+ \d+, \d+), (.+), (?:Deposit|Withdrawal|Payment) (\S+), balance (\S+?)(?:, |$)/s;
@@ -54,4 +54,26 @@ export async function addEntry({
     await chooseEntryDate(dayName);
   }
   await pressButton('Save');
+}
+
+/** Runs 'delete', 'duplicate' or 'menu' as a screen reader does. */
+export function runRowAction(rowNumber, actionName) {
+  return runAndSettle(() =>
+    fireEvent(getRow(rowNumber), 'accessibilityAction', {
+      nativeEvent: {actionName},
+    }),
+  );
+}
+
+export function getCellInput() {
+  return screen.getByDisplayValue(/^/);
+}
+
+export async function typeInCell(cellName, text) {
+  await pressButton(cellName);
+  await runAndSettle(() => fireEvent.changeText(getCellInput(), text));
+}
+
+export function sendCellEvent(eventName, event = undefined) {
+  return runAndSettle(() => fireEvent(getCellInput(), eventName, event));
 }

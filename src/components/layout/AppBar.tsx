@@ -34,7 +34,11 @@ export function AppBar({title, onBack, actions, tabs}: AppBarProps) {
           paddingRight: insets.right,
         },
       ]}>
-      <View style={[styles.titleRow, isShort && styles.shortTitleRow]}>
+      <View
+        style={[
+          styles.titleRow,
+          isShort ? styles.shortTitleRow : hasInlineTabs && styles.tabRow,
+        ]}>
         {onBack && (
           <IconButton
             icon="arrow-left"
@@ -72,6 +76,7 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: 4,
   },
   shortTitleRow: {minHeight: 48},
+  tabRow: {paddingTop: 8},
   title: {marginHorizontal: 12},
   fullWidthTitle: {flex: 1},
   titleBesideTabs: {maxWidth: '36%'},

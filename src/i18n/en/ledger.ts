@@ -22,6 +22,7 @@ export const ledger = {
   column: {
     number: '#',
     date: 'Date',
+    dateInYear: 'Date {{year}}',
     reference: 'Check/Ref no.',
     description: 'Description',
     category: 'Category',

@@ -24,7 +24,7 @@ export function EntryDescription({
   const today = useToday();
   return (
     <>
-      <Text {...textProps} numberOfLines={1} style={styles.description}>
+      <Text numberOfLines={1} {...textProps} style={styles.description}>
         {entry.description}
       </Text>
       {entry.transferId !== null && (

@@ -53,7 +53,7 @@ export function MonthButton({
           size={textSize}
           weight="semibold"
           color="accent"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}>
           {labelText}
         </Text>

@@ -127,12 +127,14 @@ export function RowList({
     <View
       onLayout={handleLayout}
       style={[
-        styles.list,
+        styles.frame,
         {height: Math.min(rowCount * rowHeight, windowHeight)},
       ]}>
       <FlashList
         key={mount.key}
         ref={listRef}
+        testID="row-list"
+        style={styles.list}
         data={rowIndexes}
         keyExtractor={String}
         initialScrollIndex={Math.min(mount.rowIndex, rowCount - 1) - spanStart}
@@ -154,5 +156,7 @@ export function RowList({
 }
 
 const styles = StyleSheet.create({
-  list: {flexShrink: 1},
+  frame: {flexShrink: 1, overflow: 'hidden'},
+  // Hides the first row's top border under the heading's bottom border.
+  list: {marginTop: -1},
 });

@@ -22,6 +22,8 @@ export type Column = (typeof COLUMNS)[number];
 
 export const CARD_GAP = 12;
 
+const ROW_BORDER_WIDTH = 1;
+
 /** The widest text that each column has to hold. */
 interface WidestTexts {
   rowNumber: string;
@@ -34,6 +36,7 @@ interface WidestTexts {
 
 export interface TableLayout {
   rowHeight: number;
+  descriptionLineCount: number;
   textSize: TextSize;
   cellPadding: number;
   hasShortDates: boolean;
@@ -87,7 +90,9 @@ const TABLE_DENSITIES = [
   },
 ] as const;
 
-const REFERENCE_SHARE = 0.25;
+const MIN_DATE_WIDTH = 60;
+const MIN_REFERENCE_WIDTH = 60;
+const REFERENCE_SHARE = 0.21;
 const CATEGORY_SHARE = 0.28;
 const MAX_REFERENCE_WIDTH = 124;
 const MAX_CATEGORY_WIDTH = 200;
@@ -115,7 +120,10 @@ export function calculateTableLayout(
       Math.max(measureCell(text), measureCell('$0,000.00'));
     const fixedWidths = {
       number: Math.max(measureCell(texts.rowNumber), MIN_TOUCH_SIZE),
-      date: measureCell(hasShortDates ? texts.shortDate : texts.date),
+      date: Math.max(
+        measureCell(hasShortDates ? texts.shortDate : texts.date),
+        MIN_DATE_WIDTH * fontScale,
+      ),
       payment: measureAmountCell(texts.paymentsTotal),
       deposit: measureAmountCell(texts.depositsTotal),
       cleared: Math.ceil(clearedWidth * fontScale),
@@ -127,13 +135,25 @@ export function calculateTableLayout(
     );
     if (spareWidth >= textWidth * fontScale) {
       const reference = Math.round(
-        Math.min(spareWidth * REFERENCE_SHARE, MAX_REFERENCE_WIDTH * fontScale),
+        Math.max(
+          MIN_REFERENCE_WIDTH * fontScale + 2 * cellPadding,
+          Math.min(
+            spareWidth * REFERENCE_SHARE,
+            MAX_REFERENCE_WIDTH * fontScale,
+          ),
+        ),
       );
       const category = Math.round(
         Math.min(spareWidth * CATEGORY_SHARE, MAX_CATEGORY_WIDTH * fontScale),
       );
+      const rowHeight =
+        Math.max(MIN_TOUCH_SIZE, getLineHeight(fontScale) + 16) +
+        ROW_BORDER_WIDTH;
       return {
-        rowHeight: Math.max(MIN_TOUCH_SIZE, getLineHeight(fontScale) + 16),
+        rowHeight,
+        descriptionLineCount: Math.floor(
+          (rowHeight - 8) / (TEXT_METRICS[textSize].lineHeight * fontScale),
+        ),
         textSize,
         cellPadding,
         hasShortDates,

@@ -51,7 +51,7 @@ export function CurrentBalance({
           style={[styles.name, isCompact && styles.compactName]}>
           {name}
         </Text>
-        <Text size="small" color="secondaryText">
+        <Text size="small" color="secondaryText" style={styles.suffix}>
           {t(
             isCompact
               ? 'ledger.header.currencySuffix'
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   currentBalance: {maxWidth: '100%'},
   title: {flexDirection: 'row', gap: 4},
   name: {flexShrink: 1},
+  suffix: {flexShrink: 0},
   compactName: {maxWidth: 140},
   openingButton: {
     minWidth: MIN_TOUCH_SIZE,

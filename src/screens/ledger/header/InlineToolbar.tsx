@@ -42,7 +42,15 @@ export const InlineToolbar = memo(function InlineToolbar({
       {renderButton('export')}
       <IconButton color="accent" {...getButtonProps('search')} />
       <IconButton color="accent" {...getButtonProps('settings')} />
-      <Button isPill {...getButtonProps('addEntry')} style={styles.addButton} />
+      {isShort ? (
+        <Chip isFilled {...getButtonProps('addEntry')} />
+      ) : (
+        <Button
+          isPill
+          {...getButtonProps('addEntry')}
+          style={styles.addButton}
+        />
+      )}
     </WrapRow>
   );
 });

@@ -11,21 +11,31 @@ import {
   type HeaderProps,
 } from './BalanceFigures';
 import {InlineToolbar} from './InlineToolbar';
-import {TOOLBAR_ICONS} from './toolbarCommands';
+import {TOOLBAR_ICONS, type ToolbarProps} from './toolbarCommands';
 
-/** Window heights, divided by the font scale, below which the full card leaves too few rows. */
+/** Window sizes, divided by the font scale, below which a header leaves too few rows or would wrap. */
 const MIN_HEIGHT_FOR_CARD = 540;
 const MIN_HEIGHT_FOR_CARD_AND_SEARCH = 720;
+const MIN_WIDTH_FOR_FULL_CARD = 360;
 
+function ReconcileChip({onCommand}: ToolbarProps) {
+  const {t} = useTranslation();
+  return (
+    <Chip
+      icon={TOOLBAR_ICONS.reconcile}
+      label={t('ledger.toolbar.reconcile')}
+      onPress={() => onCommand('reconcile')}
+    />
+  );
+}
+
+/** Figures that do not fit the line scroll sideways. */
 function OneLineHeader({view, onCommand}: HeaderProps) {
   const {t} = useTranslation();
   const {isWide} = useLayout();
   return (
     <View style={styles.line}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.scrollingFigures}>
+      <ScrollView horizontal contentContainerStyle={styles.scrollingFigures}>
         <CurrentBalance view={view} isCompact />
         <TodayBalance view={view} />
         <OpeningAndClearedBalances view={view} onCommand={onCommand} />
@@ -60,7 +70,6 @@ function TabletHeader({view, onCommand}: HeaderProps) {
 }
 
 function PhoneHeader({view, onCommand}: HeaderProps) {
-  const {t} = useTranslation();
   return (
     <Card style={styles.card}>
       <View style={[styles.phoneRow, styles.bottomAligned]}>
@@ -69,11 +78,22 @@ function PhoneHeader({view, onCommand}: HeaderProps) {
       </View>
       <View style={styles.phoneRow}>
         <OpeningAndClearedBalances view={view} onCommand={onCommand} />
-        <Chip
-          icon={TOOLBAR_ICONS.reconcile}
-          label={t('ledger.toolbar.reconcile')}
-          onPress={() => onCommand('reconcile')}
-        />
+        <ReconcileChip onCommand={onCommand} />
+      </View>
+    </Card>
+  );
+}
+
+function NarrowPhoneHeader({view, onCommand}: HeaderProps) {
+  return (
+    <Card style={styles.narrowCard}>
+      <View style={styles.phoneRow}>
+        <CurrentBalance view={view} isCompact />
+        <ReconcileChip onCommand={onCommand} />
+      </View>
+      <View style={styles.phoneRow}>
+        <OpeningAndClearedBalances view={view} onCommand={onCommand} />
+        <TodayBalance view={view} />
       </View>
     </Card>
   );
@@ -83,15 +103,18 @@ export function LedgerHeader({
   isSearching,
   ...headerProps
 }: HeaderProps & {isSearching: boolean}) {
-  const {height, fontScale, isWide} = useLayout();
+  const {width, height, fontScale, isWide} = useLayout();
   if (
     height / fontScale <
     (isSearching ? MIN_HEIGHT_FOR_CARD_AND_SEARCH : MIN_HEIGHT_FOR_CARD)
   ) {
     return <OneLineHeader {...headerProps} />;
   }
-  return isWide ? (
-    <TabletHeader {...headerProps} />
+  if (isWide) {
+    return <TabletHeader {...headerProps} />;
+  }
+  return width / fontScale < MIN_WIDTH_FOR_FULL_CARD ? (
+    <NarrowPhoneHeader {...headerProps} />
   ) : (
     <PhoneHeader {...headerProps} />
   );
@@ -99,6 +122,7 @@ export function LedgerHeader({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 12, gap: 8},
+  narrowCard: {paddingHorizontal: 12, paddingVertical: 8, gap: 0},
   line: {flexDirection: 'row', alignItems: 'center', gap: 8},
   scrollingFigures: {alignItems: 'center', gap: 16, paddingHorizontal: 4},
   wrappingRow: {

@@ -1,9 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Card} from '../../../../components/Card';
 import {Text} from '../../../../components/Text';
 import {MIN_TOUCH_SIZE} from '../../../../theme/metrics';
+import {createStyles} from '../../../../theme/theme';
 import {CARD_GAP} from '../gridLayout';
 import {areRowPropsEqual, type GridProps} from '../gridProps';
 import {MonthButton} from '../MonthButton';
@@ -36,6 +37,7 @@ export function EntryCardList({
 }: GridProps & {maxWidth?: number}) {
   const {view, commands, savedRow} = gridProps;
   const {t} = useTranslation();
+  const styles = useStyles();
   const {cardLayout} = useGridLayout(view, maxWidth);
   const {
     swipedEntryId,
@@ -87,7 +89,7 @@ export function EntryCardList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   card: {flexShrink: 1},
   header: {
     minHeight: MIN_TOUCH_SIZE,
@@ -95,7 +97,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     paddingRight: CARD_GAP,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
   },
   monthButton: {flex: 1, paddingLeft: 12},
   balanceHeading: {textAlign: 'right'},
-});
+}));

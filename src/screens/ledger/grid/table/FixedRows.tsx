@@ -24,13 +24,19 @@ export function HeadingRow({
   const textSize = layout.textSize === 'body' ? 'small' : 'caption';
 
   return (
-    <View style={[styles.row, isShort && styles.shortRow]}>
+    <View style={[styles.row, styles.headingRow, isShort && styles.shortRow]}>
       {COLUMNS.map(column =>
         column === 'date' ? (
           <MonthButton
             key={column}
             {...monthButtonProps}
-            label={t('ledger.column.date')}
+            label={
+              layout.hasShortDates
+                ? t('ledger.column.dateInYear', {
+                    year: monthButtonProps.topMonth?.slice(0, 4),
+                  })
+                : t('ledger.column.date')
+            }
             textSize={textSize}
             style={getCellStyle(column)}
           />
@@ -68,6 +74,7 @@ export function TotalsRow({
   return (
     <View
       accessible
+      role="summary"
       style={[styles.row, styles.totalsRow, isShort && styles.shortRow]}>
       <Text size={layout.textSize} weight="semibold" style={styles.totalsLabel}>
         {t(
@@ -97,6 +104,7 @@ export function TotalsRow({
 const useStyles = createStyles(colors => ({
   row: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row'},
   shortRow: {minHeight: 24},
+  headingRow: {borderBottomWidth: 1, borderColor: colors.divider},
   heading: {flexShrink: 1},
   centered: {textAlign: 'center'},
   totalsRow: {borderTopWidth: 1, borderColor: colors.divider},

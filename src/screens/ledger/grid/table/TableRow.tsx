@@ -124,6 +124,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
           <EntryDescription
             entry={row}
             size={layout.textSize}
+            numberOfLines={layout.descriptionLineCount}
             weight="medium"
           />,
         )}
