@@ -6,6 +6,11 @@ import {PHONE_PORTRAIT, setWindowSize} from './windowSize';
 
 setUpTests();
 
+// The app runs on real timers, so a debounce or toast may update it between two steps of a test.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Runs `action`, then lets the reads and writes that it started finish and render. */
 export async function runAndSettle(action) {
   await act(async () => {
