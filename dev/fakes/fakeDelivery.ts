@@ -10,10 +10,12 @@ import type {
 } from '../../src/ports/delivery';
 import type {FileSystem} from '../../src/ports/fileSystem';
 
+export type DeliveredFile = Attachment & {bytes: Uint8Array};
+
 export interface Delivery {
   subject?: string;
   body?: string;
-  files: (Attachment & {bytes: Uint8Array})[];
+  files: DeliveredFile[];
 }
 
 interface Recorder<Outcome> {
@@ -21,10 +23,10 @@ interface Recorder<Outcome> {
   deliveries: Delivery[];
 }
 
-function readAttachments(
+export function readAttachments(
   fileSystem: FileSystem,
   attachments: readonly Attachment[],
-): Promise<Delivery['files']> {
+): Promise<DeliveredFile[]> {
   return Promise.all(
     attachments.map(async attachment => ({
       ...attachment,

@@ -1,0 +1,51 @@
+/** A modal panel outside the app, in place of a screen that the phone's system would show. */
+import './panel.css';
+
+export function createElement<TagName extends keyof HTMLElementTagNameMap>(
+  tagName: TagName,
+  properties: Partial<HTMLElementTagNameMap[TagName]>,
+  ...children: (Node | string)[]
+): HTMLElementTagNameMap[TagName] {
+  const element = Object.assign(document.createElement(tagName), properties);
+  element.append(...children);
+  return element;
+}
+
+interface PanelContent {
+  title: string;
+  subtitle: string;
+  className: string;
+  content: HTMLElement;
+  /** A submit button closes the panel with its `value`. */
+  buttons: HTMLButtonElement[];
+}
+
+/** Resolves to the value of the button that closed the panel, or to '' after Escape. */
+export function showPanel({
+  title,
+  subtitle,
+  className,
+  content,
+  buttons,
+}: PanelContent): Promise<string> {
+  const dialog = createElement(
+    'dialog',
+    {className: `device-panel ${className}`, ariaLabel: title},
+    createElement(
+      'hgroup',
+      {},
+      createElement('h2', {}, title),
+      createElement('p', {}, subtitle),
+    ),
+    createElement('div', {className: 'content', tabIndex: 0}, content),
+    createElement('form', {method: 'dialog'}, ...buttons),
+  );
+  document.body.append(dialog);
+  dialog.showModal();
+  return new Promise(resolve => {
+    dialog.onclose = () => {
+      dialog.remove();
+      resolve(dialog.returnValue);
+    };
+  });
+}
