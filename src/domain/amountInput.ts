@@ -38,6 +38,8 @@ const GROUPED_NUMBER =
   /^([1-9]\d{0,2}([., ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 /** One mark that could be a decimal mark or a thousands separator. */
 const SINGLE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** A SINGLE_GROUP_NUMBER before its last digits are typed. */
+const PARTIAL_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{1,2}$/;
 
 function toAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -47,11 +49,20 @@ function toAsciiDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
+/** A label between digits stays, so that "12€50" is malformed instead of 1250. */
+function trimLabel(text: string, label: string): string {
+  const trimmedText = text.trim();
+  if (trimmedText.startsWith(label)) {
+    return trimmedText.slice(label.length);
+  }
+  return trimmedText.endsWith(label)
+    ? trimmedText.slice(0, -label.length)
+    : trimmedText;
+}
+
 /** Removes the currency and reduces digits, marks and spacing separators to ASCII. */
 function normalizeAmountText(text: string, currency: Currency): string {
-  return text
-    .replace(currency.code, '')
-    .replace(currency.symbol, '')
+  return trimLabel(trimLabel(text, currency.code), currency.symbol)
     .normalize('NFKC')
     .replace(/\D/g, toAsciiDigit)
     .replace(ARABIC_DECIMAL_MARK, '.')
@@ -148,10 +159,30 @@ export function findAmountInputError(
         previousInput.slice(0, index) + previousInput.slice(index + 1) ===
         input,
     );
+  const text = normalizeAmountText(input, currency);
   const isIncomplete =
-    result.errorCode === 'malformed' &&
-    /^[\d., ]*$/.test(normalizeAmountText(input, currency));
+    result.errorCode === 'malformed'
+      ? /^[\d., ]*$/.test(text)
+      : PARTIAL_GROUP_NUMBER.test(text) &&
+        !text.includes(getDeviceMark(separators));
   return isDeletion || isIncomplete ? undefined : result.errorCode;
+}
+
+/**
+ * Returns the amount that a search text names, if any. The sign is ignored, and
+ * an ambiguous mark is read as the thousands separator that the grid displays.
+ */
+export function parseSearchAmount(
+  text: string,
+  currency: Currency,
+  separators: NumberSeparators,
+): number | undefined {
+  const input = text.replace(/^\s*[-−+]/, '');
+  let result = parseAmount(input, currency, separators);
+  if (!result.isValid && result.errorCode === 'ambiguous') {
+    result = parseAmount(input.replace(/[.,]/, ''), currency, separators);
+  }
+  return result.isValid ? result.amountMinor : undefined;
 }
 
 /** Returns the amount in a field, or 0 while its text is empty or invalid. */

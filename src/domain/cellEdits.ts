@@ -88,6 +88,9 @@ export function parseCellInput(
   }
   const {amountMinor} = amount;
   const type = column === getAmountColumn(entry.type) ? entry.type : column;
+  if (type === entry.type && amountMinor === entry.amountMinor) {
+    return {status: 'unchanged'};
+  }
   return toParseResult(
     {type, amountMinor},
     validateAmount('amountMinor', amountMinor, currency.code),

@@ -9,6 +9,19 @@ export type PayeeSuggestion = Pick<
   'description' | 'type' | 'category' | 'amountMinor'
 >;
 
+/** Keeps the first of the candidates whose texts differ only in case. */
+export function removeCaseDuplicates<Candidate>(
+  candidates: readonly Candidate[],
+  getText: (candidate: Candidate) => string,
+): Candidate[] {
+  const candidatesByKey = new Map<string, Candidate>();
+  for (const candidate of candidates) {
+    const key = foldCase(getText(candidate));
+    candidatesByKey.set(key, candidatesByKey.get(key) ?? candidate);
+  }
+  return [...candidatesByKey.values()];
+}
+
 /**
  * Returns a function that lists the candidates containing a typed text, prefix
  * matches first and otherwise in the given order. Folds each candidate once.

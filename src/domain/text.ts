@@ -14,16 +14,24 @@ export function truncateText(text: string, maxLength: number): string {
     : Array.from(text).slice(0, maxLength).join('');
 }
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
 /**
  * Returns a key that is equal for texts that differ only in case or Unicode
- * normalization. The upper-case pass maps ß to ss; final sigma becomes σ so
- * that the key of a prefix is a prefix of the key.
+ * normalization. ß and ẞ become ss, and the Turkish İ and ı become i. Final
+ * sigma becomes σ so that the key of a prefix is a prefix of the key.
  */
 export function foldCase(text: string): string {
+  // Runs twice for each stored entry, so ASCII text skips the Unicode passes.
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKC')
     .toUpperCase()
     .toLowerCase()
+    .replaceAll('ß', 'ss')
+    .replaceAll('i\u0307', 'i')
     .replaceAll('ς', 'σ');
 }
 

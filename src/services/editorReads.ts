@@ -2,8 +2,11 @@
 import {getNetAmount, getSignedAmount} from '../domain/balances';
 import type {IsoDate} from '../domain/dates';
 import type {Entry, Ledger} from '../domain/model';
-import {findNextCheckNumber, type PayeeSuggestion} from '../domain/suggestions';
-import {foldCase} from '../domain/text';
+import {
+  findNextCheckNumber,
+  removeCaseDuplicates,
+  type PayeeSuggestion,
+} from '../domain/suggestions';
 import {getLedger, getTotalsThrough} from './recordReads';
 import {attachRowPositions} from './rowPositions';
 import type {ServiceContext} from './serviceContext';
@@ -47,16 +50,16 @@ export function readEntrySuggestions(
     const fileLedgerIds = (await repository.listLedgers(fileId)).map(
       ({id}) => id,
     );
-    const categoriesByKey = new Map<string, string>();
+    const categories = [];
     for (const id of new Set([ledgerId, ...fileLedgerIds])) {
-      for (const category of await suggestionQueries.listRecentCategories(id)) {
-        const key = foldCase(category);
-        categoriesByKey.set(key, categoriesByKey.get(key) ?? category);
-      }
+      categories.push(...(await suggestionQueries.listRecentCategories(id)));
     }
     return {
-      payees: await suggestionQueries.listRecentPayees(ledgerId),
-      categories: [...categoriesByKey.values()],
+      payees: removeCaseDuplicates(
+        await suggestionQueries.listRecentPayees(ledgerId),
+        payee => payee.description,
+      ),
+      categories: removeCaseDuplicates(categories, category => category),
       nextCheckNumber: findNextCheckNumber(
         await suggestionQueries.listRecentCheckNumbers(ledgerId),
       ),
