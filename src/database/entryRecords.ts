@@ -21,13 +21,6 @@ export function createEntryRecords(
     return entry;
   }
 
-  async function invalidateStoredMonth(entryId: string) {
-    const storedEntry = await findEntry(entryId);
-    if (storedEntry) {
-      summaryCache.invalidateMonth(storedEntry);
-    }
-  }
-
   return {
     findEntry,
 
@@ -50,6 +43,23 @@ export function createEntryRecords(
           limit,
         ],
       );
+    },
+
+    async findDayNeighbors({ledgerId, date, seq, createdAt}) {
+      const parameters = [ledgerId, date, seq, createdAt];
+      const [up] = await selectEntries(
+        driver,
+        `WHERE ledger_id = ? AND date = ? AND (seq, created_at) < (?, ?)
+        ORDER BY seq DESC, created_at DESC LIMIT 1`,
+        parameters,
+      );
+      const [down] = await selectEntries(
+        driver,
+        `WHERE ledger_id = ? AND date = ? AND (seq, created_at) > (?, ?)
+        ORDER BY seq, created_at LIMIT 1`,
+        parameters,
+      );
+      return {up, down};
     },
 
     async findCounterpart({id, transferId}) {
@@ -87,19 +97,37 @@ export function createEntryRecords(
       sumTotals(await selectMonthSummaries(driver, {ledgerId, range})),
 
     async insertEntries(entries) {
-      entries.forEach(summaryCache.invalidateMonth);
       await insertRows(driver, 'entries', entries.map(toEntryColumnValues));
+      // SQLite sums a batch faster than JavaScript adds its entries one by one.
+      entries.forEach(
+        entries.length === 1
+          ? summaryCache.addEntry
+          : summaryCache.invalidateMonth,
+      );
     },
 
     async updateEntry(entry) {
-      await invalidateStoredMonth(entry.id);
-      summaryCache.invalidateMonth(entry);
-      await updateRow(driver, 'entries', toEntryColumnValues(entry));
+      const storedEntry = await findEntry(entry.id);
+      if (storedEntry) {
+        await updateRow(driver, 'entries', toEntryColumnValues(entry));
+        summaryCache.removeEntry(storedEntry);
+        summaryCache.addEntry(entry);
+      }
+    },
+
+    async incrementSeqs(ledgerId, date, startSeq) {
+      await driver.execute(
+        'UPDATE entries SET seq = seq + 1 WHERE ledger_id = ? AND date = ? AND seq >= ?',
+        [ledgerId, date, startSeq],
+      );
     },
 
     async deleteEntry(entryId) {
-      await invalidateStoredMonth(entryId);
-      await driver.execute('DELETE FROM entries WHERE id = ?', [entryId]);
+      const storedEntry = await findEntry(entryId);
+      if (storedEntry) {
+        await driver.execute('DELETE FROM entries WHERE id = ?', [entryId]);
+        summaryCache.removeEntry(storedEntry);
+      }
     },
 
     async deleteLedgerEntries(ledgerId) {

@@ -42,7 +42,11 @@ export function createFileRecords(
     updateFile: file => updateRow(driver, 'files', toColumnValues(file)),
 
     async deleteFile(fileId) {
-      summaryCache.invalidateAll();
+      const ledgers = await driver.execute<{id: string}>(
+        'SELECT id FROM ledgers WHERE file_id = ?',
+        [fileId],
+      );
+      ledgers.forEach(({id}) => summaryCache.invalidateLedger(id));
       await driver.execute('DELETE FROM files WHERE id = ?', [fileId]);
     },
   };

@@ -10,6 +10,12 @@ export async function migrateDatabase(driver: SqlDriver): Promise<void> {
   );
   const storedVersion = row?.user_version ?? 0;
   const currentVersion = MIGRATIONS.length;
+  if (storedVersion < 0) {
+    throw new UnusableDatabaseError(
+      'corrupt',
+      `user_version must not be negative, received ${storedVersion}`,
+    );
+  }
   if (storedVersion > currentVersion) {
     throw new UnusableDatabaseError(
       'newerVersion',

@@ -73,13 +73,14 @@ export async function openSqliteStorage(
         throw corruptionError;
       }
       try {
-        return await operation();
+        const result = await operation();
+        summaryCache.commitChanges();
+        return result;
       } catch (error) {
         if (error instanceof UnusableDatabaseError) {
           corruptionError = error;
         }
-        // The cache may hold sums of rows that were rolled back.
-        summaryCache.invalidateAll();
+        summaryCache.rollBackChanges();
         throw error;
       }
     });

@@ -3,13 +3,9 @@ import {
   getMonth,
   getMonthRange,
   intersectRanges,
-  type DateRange,
 } from '../domain/dates';
-import type {
-  IntervalSum,
-  SearchCriteria,
-  SearchQueries,
-} from '../ports/searchQueries';
+import {countRowsInMonth} from '../domain/monthIndex';
+import type {IntervalSum, SearchQueries} from '../ports/searchQueries';
 import type {SqlDriver} from '../ports/sqlDriver';
 import {
   buildMatchCondition,
@@ -20,13 +16,6 @@ import {
 import type {MonthSummaryCache} from './monthSummaryCache';
 import {buildPlaceholders} from './sqlStatements';
 
-function buildConditionInRange(criteria: SearchCriteria, range: DateRange) {
-  return buildMatchCondition({
-    ...criteria,
-    range: intersectRanges(range, criteria.range),
-  });
-}
-
 export function createSearchQueries(
   driver: SqlDriver,
   summaryCache: MonthSummaryCache,
@@ -34,33 +23,44 @@ export function createSearchQueries(
   return {
     listMatchSummaries: summaryCache.getSummaries,
 
-    listMatches(criteria, {startMonth, offset, limit}) {
-      const {startDate} = getMonthRange(startMonth);
-      const condition = buildConditionInRange(criteria, {
-        ...ALL_DATES,
-        startDate,
+    async listMatches(criteria, {endMonth, endOffset, limit}) {
+      const {endDate} = getMonthRange(endMonth);
+      const condition = buildMatchCondition({
+        ...criteria,
+        range: intersectRanges({...ALL_DATES, endDate}, criteria.range),
       });
-      return selectEntries(
+      const entries = await selectEntries(
         driver,
-        `WHERE ${condition.sql} ORDER BY ${ORDER_COLUMNS} LIMIT ? OFFSET ?`,
-        [...condition.parameters, limit, offset],
+        `WHERE ${condition.sql}
+        ORDER BY date DESC, seq DESC, created_at DESC LIMIT ? OFFSET ?`,
+        [...condition.parameters, limit, endOffset],
       );
+      return entries.reverse();
     },
 
     async findIndexInMonth(criteria, {id, date, seq, createdAt}) {
-      const condition = buildConditionInRange(
-        criteria,
-        getMonthRange(getMonth(date)),
+      const condition = buildMatchCondition(criteria);
+      const [match] = await driver.execute<{id: string}>(
+        `SELECT id FROM entries WHERE id = ? AND ${condition.sql}`,
+        [id, ...condition.parameters],
       );
-      const [row] = await driver.execute<{
-        isMatch: number | null;
-        precedingCount: number;
-      }>(
-        `SELECT max(id = ?) AS isMatch, sum((${ORDER_COLUMNS}) < (?, ?, ?)) AS precedingCount
-        FROM entries WHERE ${condition.sql}`,
-        [id, date, seq, createdAt, ...condition.parameters],
+      if (!match) {
+        return undefined;
+      }
+      const month = getMonth(date);
+      const {endDate} = intersectRanges(getMonthRange(month), criteria.range);
+      // With a second lower bound, SQLite may start at the range instead of at the entry.
+      const undatedCondition = buildMatchCondition({
+        ...criteria,
+        range: undefined,
+      });
+      const [row] = await driver.execute<{remainingCount: number}>(
+        `SELECT count(*) AS remainingCount FROM entries
+        WHERE ${undatedCondition.sql} AND (${ORDER_COLUMNS}) >= (?, ?, ?) AND date <= ?`,
+        [...undatedCondition.parameters, date, seq, createdAt, endDate],
       );
-      return row?.isMatch ? row.precedingCount : undefined;
+      const summaries = await summaryCache.getSummaries(criteria);
+      return countRowsInMonth(summaries, month) - (row?.remainingCount ?? 0);
     },
 
     async sumIntervals(ledgerId, intervals) {

@@ -1,5 +1,5 @@
 /** Balances and totals are derived on read and never stored. */
-import type {IsoMonth} from './dates';
+import {getMonth, type IsoMonth} from './dates';
 import type {Entry, EntryFields} from './model';
 
 /** An entry with its position in the unfiltered ledger. */
@@ -62,6 +62,53 @@ export function sumTotals(parts: readonly EntryTotals[]): EntryTotals {
     );
   }
   return totals;
+}
+
+/** Returns totals whose addition subtracts `totals`. A maximum cannot be subtracted, so the sum keeps its `largestAmountMinor`. */
+export function negateTotals(totals: EntryTotals): EntryTotals {
+  return {
+    entryCount: -totals.entryCount,
+    depositsMinor: -totals.depositsMinor,
+    paymentsMinor: -totals.paymentsMinor,
+    clearedNetMinor: -totals.clearedNetMinor,
+    largestAmountMinor: 0,
+  };
+}
+
+export function summarizeEntry(entry: EntryFields): MonthSummary {
+  const {amountMinor} = entry;
+  const isDeposit = entry.type === 'deposit';
+  return {
+    month: getMonth(entry.date),
+    entryCount: 1,
+    depositsMinor: isDeposit ? amountMinor : 0,
+    paymentsMinor: isDeposit ? 0 : amountMinor,
+    clearedNetMinor: entry.cleared ? getSignedAmount(entry) : 0,
+    largestAmountMinor: amountMinor,
+  };
+}
+
+export function compareMonths(
+  first: MonthSummary,
+  second: MonthSummary,
+): number {
+  return first.month < second.month ? -1 : 1;
+}
+
+/** Adds `change` to the summary of its month. The result is oldest first, and has no empty month. */
+export function addToSummaries(
+  summaries: readonly MonthSummary[],
+  change: MonthSummary,
+): MonthSummary[] {
+  const {month} = change;
+  const totals = sumTotals([
+    ...summaries.filter(summary => summary.month === month),
+    change,
+  ]);
+  const otherSummaries = summaries.filter(summary => summary.month !== month);
+  return totals.entryCount === 0
+    ? otherSummaries
+    : [...otherSummaries, {month, ...totals}].sort(compareMonths);
 }
 
 /** Precondition: `entries` are consecutive, and the first directly follows `previousPosition`. */

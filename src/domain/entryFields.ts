@@ -23,3 +23,8 @@ export function normalizeEntryFields(source: EntryFields): EntryFields {
 export function getKeyBeforeDate(date: IsoDate): EntryKey {
   return {date, seq: 0, createdAt: ''};
 }
+
+/** Returns a key that sorts after every entry of `date`, and before every later entry. */
+export function getKeyAfterDate(date: IsoDate): EntryKey {
+  return {date, seq: Number.MAX_SAFE_INTEGER, createdAt: ''};
+}

@@ -17,6 +17,13 @@ export function findMonthOffset(
   return undefined;
 }
 
+export function countRowsInMonth(
+  summaries: readonly MonthSummary[],
+  month: IsoMonth,
+): number {
+  return summaries.find(summary => summary.month === month)?.entryCount ?? 0;
+}
+
 export function countRowsBeforeMonth(
   summaries: readonly MonthSummary[],
   month: IsoMonth,

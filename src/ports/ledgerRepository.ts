@@ -30,10 +30,17 @@ export interface EntryListOptions {
   limit?: number;
 }
 
+/** The entries of the same date directly before (`up`) and after (`down`) an entry. */
+export interface DayNeighbors {
+  up: Entry | undefined;
+  down: Entry | undefined;
+}
+
 export interface EntryRecords {
   /** In ledger order: date, seq, createdAt. */
   listEntries(ledgerId: string, options?: EntryListOptions): Promise<Entry[]>;
   findEntry(entryId: string): Promise<Entry | undefined>;
+  findDayNeighbors(entry: Entry): Promise<DayNeighbors>;
   /** Returns the other entry with the same `transferId`. */
   findCounterpart(entry: Entry): Promise<Entry | undefined>;
   /** Lists the entries of other ledgers that share a `transferId` with an entry of this one. */
@@ -46,6 +53,12 @@ export interface EntryRecords {
   sumEntries(ledgerId: string, range: DateRange): Promise<EntryTotals>;
   insertEntries(entries: readonly Entry[]): Promise<void>;
   updateEntry(entry: Entry): Promise<void>;
+  /** Adds 1 to every seq of `date` that is at least `startSeq`. */
+  incrementSeqs(
+    ledgerId: string,
+    date: IsoDate,
+    startSeq: number,
+  ): Promise<void>;
   deleteEntry(entryId: string): Promise<void>;
   deleteLedgerEntries(ledgerId: string): Promise<void>;
 }

@@ -26,10 +26,10 @@ export interface SearchQueries {
   listMatchSummaries(
     criteria: SearchCriteria,
   ): Promise<readonly MonthSummary[]>;
-  /** Lists matches in ledger order, skipping `offset` matches from the start of `startMonth`. */
+  /** Lists in ledger order the `limit` matches that precede the last `endOffset` matches of `endMonth`. */
   listMatches(
     criteria: SearchCriteria,
-    page: {startMonth: IsoMonth; offset: number; limit: number},
+    page: {endMonth: IsoMonth; endOffset: number; limit: number},
   ): Promise<Entry[]>;
   /** Returns the index of `entry` among the matches of its month, or undefined when it does not match. */
   findIndexInMonth(

@@ -1,39 +1,23 @@
 /** Moves an entry among the entries of its date. */
 import type {Entry} from '../domain/model';
-import type {LedgerRepository} from '../ports/ledgerRepository';
+import type {DayNeighbors} from '../ports/ledgerRepository';
 import {getEntry} from './recordReads';
 import {finishLedgerChange} from './recordWrites';
 import {getTimestamp, type ServiceContext} from './serviceContext';
 
-export type MoveDirection = 'up' | 'down';
+export type MoveDirection = keyof DayNeighbors;
 
-export type DayNeighbors = Record<MoveDirection, Entry | undefined>;
-
-export function listDayEntries(
-  repository: LedgerRepository,
-  {ledgerId, date}: Entry,
-): Promise<Entry[]> {
-  return repository.listEntries(ledgerId, {
-    range: {startDate: date, endDate: date},
-  });
-}
-
-async function findDayNeighbors(
-  repository: LedgerRepository,
-  entry: Entry,
-): Promise<DayNeighbors> {
-  const dayEntries = await listDayEntries(repository, entry);
-  const index = dayEntries.findIndex(({id}) => id === entry.id);
-  return {up: dayEntries[index - 1], down: dayEntries[index + 1]};
-}
-
+/** Reads the neighbors at the stored position of `entry`. A deleted entry has none. */
 export function readDayNeighbors(
   context: ServiceContext,
   entry: Entry,
 ): Promise<DayNeighbors> {
-  return context.storage.runRead(({repository}) =>
-    findDayNeighbors(repository, entry),
-  );
+  return context.storage.runRead(async ({repository}) => {
+    const storedEntry = await repository.findEntry(entry.id);
+    return storedEntry
+      ? repository.findDayNeighbors(storedEntry)
+      : {up: undefined, down: undefined};
+  });
 }
 
 /** Swaps an entry with its neighbor. Changes nothing when the entry is already first or last of its date. */
@@ -44,7 +28,7 @@ export function moveEntry(
 ): Promise<void> {
   return context.storage.runInTransaction(async ({repository}) => {
     const entry = await getEntry(repository, entryId);
-    const neighbor = (await findDayNeighbors(repository, entry))[direction];
+    const neighbor = (await repository.findDayNeighbors(entry))[direction];
     if (!neighbor) {
       return;
     }

@@ -1,7 +1,6 @@
 /** Reads the rows of a ledger a window at a time. An index counts the rows that match the filter, from 0. */
-import {parseAmount} from '../domain/amountInput';
+import {parseSearchAmount} from '../domain/amountInput';
 import {
-  calculateRunningBalances,
   sumTotals,
   type EntryTotals,
   type LedgerRow,
@@ -15,11 +14,15 @@ import {
   type EntryFilter,
 } from '../domain/entryFilter';
 import type {Ledger} from '../domain/model';
-import {countRowsBeforeMonth, findMonthOffset} from '../domain/monthIndex';
+import {
+  countRowsBeforeMonth,
+  countRowsInMonth,
+  findMonthOffset,
+} from '../domain/monthIndex';
 import type {SearchCriteria} from '../ports/searchQueries';
 import type {StorageSession} from '../ports/storage';
 import {getEntry, getLedger} from './recordReads';
-import {attachRowPositions} from './rowPositions';
+import {attachConsecutivePositions, attachRowPositions} from './rowPositions';
 import type {ServiceContext} from './serviceContext';
 
 export const ROW_WINDOW_SIZE = 160;
@@ -45,16 +48,14 @@ function toSearchCriteria(
   ledger: Ledger,
   filter: EntryFilter,
 ): SearchCriteria {
-  const unsignedText = (filter.text ?? '').replace(/^\s*[-−+]/, '');
-  const amount = parseAmount(
-    unsignedText,
-    getCurrency(ledger.currency),
-    context.locale,
-  );
   return {
     ...filter,
     ledgerId: ledger.id,
-    textAmountMinor: amount.isValid ? amount.amountMinor : undefined,
+    textAmountMinor: parseSearchAmount(
+      filter.text ?? '',
+      getCurrency(ledger.currency),
+      context.locale,
+    ),
   };
 }
 
@@ -71,34 +72,22 @@ export async function getRowWindow(
   const limit = Math.min(ROW_WINDOW_SIZE, matchTotals.entryCount);
   const startIndex = Math.max(
     0,
-    Math.min(centerIndex - ROW_WINDOW_SIZE / 2, matchTotals.entryCount - limit),
+    Math.min(
+      Math.floor(centerIndex) - ROW_WINDOW_SIZE / 2,
+      matchTotals.entryCount - limit,
+    ),
   );
-  const start = findMonthOffset(matchMonths, startIndex);
-  const entries = start
+  const end = findMonthOffset(matchMonths, startIndex + limit - 1);
+  const entries = end
     ? await session.searchQueries.listMatches(criteria, {
-        startMonth: start.month,
-        offset: start.offset,
+        endMonth: end.month,
+        endOffset: countRowsInMonth(matchMonths, end.month) - end.offset - 1,
         limit,
       })
     : [];
-
-  if (isFilterActive(filter)) {
-    return {
-      matchTotals,
-      matchMonths,
-      startIndex,
-      rows: await attachRowPositions(session, ledger, entries),
-    };
-  }
-  // Unfiltered rows are consecutive, so only the first needs a query.
-  const [firstRow] = await attachRowPositions(
-    session,
-    ledger,
-    entries.slice(0, 1),
-  );
-  const rows = firstRow
-    ? [firstRow, ...calculateRunningBalances(firstRow, entries.slice(1))]
-    : [];
+  const rows = isFilterActive(filter)
+    ? await attachRowPositions(session, ledger, entries)
+    : await attachConsecutivePositions(session, ledger, entries);
   return {matchTotals, matchMonths, startIndex, rows};
 }
 

@@ -6,6 +6,7 @@ import {
   type DateRange,
   type IsoDate,
 } from '../domain/dates';
+import {getKeyAfterDate} from '../domain/entryFields';
 import type {Entry, Ledger, LedgerFile} from '../domain/model';
 import type {LedgerRepository} from '../ports/ledgerRepository';
 
@@ -64,8 +65,17 @@ export async function getTotalsThrough(
 ): Promise<EntryTotals> {
   const endMonth = getMonth(endDate);
   const summaries = await repository.listMonthSummaries(ledgerId);
+  const monthRange = getMonthRange(endMonth);
+  const [laterEntry] = await repository.listEntries(ledgerId, {
+    range: monthRange,
+    after: getKeyAfterDate(endDate),
+    limit: 1,
+  });
+  if (!laterEntry) {
+    return sumTotals(summaries.filter(({month}) => month <= endMonth));
+  }
   const endMonthTotals = await repository.sumEntries(ledgerId, {
-    ...getMonthRange(endMonth),
+    ...monthRange,
     endDate,
   });
   return sumTotals([

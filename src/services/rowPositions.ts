@@ -1,18 +1,24 @@
-/** Derives row numbers and running balances from the month summaries, reading no entry outside the rows' own months. */
+/**
+ * Derives row numbers and running balances from the month summaries, reading no
+ * entry outside the rows' own months. It counts back from the end of a month,
+ * so that the newest rows cost the least however large their month is.
+ */
 import {
+  calculateRunningBalances,
   getNetAmount,
+  getSignedAmount,
   type LedgerPosition,
   type LedgerRow,
   type MonthSummary,
 } from '../domain/balances';
 import {getMonth, getMonthRange, type IsoMonth} from '../domain/dates';
-import {getKeyBeforeDate} from '../domain/entryFields';
+import {getKeyAfterDate} from '../domain/entryFields';
 import type {Entry, Ledger} from '../domain/model';
 import type {EntryInterval} from '../ports/searchQueries';
 import type {StorageSession} from '../ports/storage';
 
-/** Maps each month to the position before its first entry. */
-function calculateMonthStartPositions(
+/** Maps each month to the position of its last entry. */
+function calculateMonthEndPositions(
   ledger: Ledger,
   summaries: readonly MonthSummary[],
 ): Map<IsoMonth, LedgerPosition> {
@@ -20,27 +26,24 @@ function calculateMonthStartPositions(
   let rowNumber = 0;
   let runningBalanceMinor = ledger.openingBalanceMinor;
   for (const summary of summaries) {
-    positions.set(summary.month, {rowNumber, runningBalanceMinor});
     rowNumber += summary.entryCount;
     runningBalanceMinor += getNetAmount(summary);
+    positions.set(summary.month, {rowNumber, runningBalanceMinor});
   }
   return positions;
 }
 
-function isInSameMonth(previousEntry: Entry, entry: Entry): boolean {
-  return getMonth(previousEntry.date) === getMonth(entry.date);
-}
-
-/** Returns the interval that ends with `entry` and starts after `previousEntry` or with the month, whichever is later. */
-function getPrecedingInterval(
+/** Returns the interval that starts after `entry` and ends with `nextEntry` or with the month, whichever is earlier. */
+function getFollowingInterval(
   entry: Entry,
-  previousEntry: Entry | undefined,
+  nextEntry: Entry | undefined,
 ): EntryInterval {
-  const after =
-    previousEntry && isInSameMonth(previousEntry, entry)
-      ? previousEntry
-      : getKeyBeforeDate(getMonthRange(getMonth(entry.date)).startDate);
-  return {after, through: entry};
+  const month = getMonth(entry.date);
+  const through =
+    nextEntry && getMonth(nextEntry.date) === month
+      ? nextEntry
+      : getKeyAfterDate(getMonthRange(month).endDate);
+  return {after: entry, through};
 }
 
 /** Precondition: `entries` are in ledger order. They need not be consecutive. */
@@ -49,35 +52,61 @@ export async function attachRowPositions(
   ledger: Ledger,
   entries: readonly Entry[],
 ): Promise<LedgerRow[]> {
-  const monthStartPositions = calculateMonthStartPositions(
+  const positionsByMonth = calculateMonthEndPositions(
     ledger,
     await repository.listMonthSummaries(ledger.id),
   );
+  const newestFirstEntries = [...entries].reverse();
   const intervalSums = await searchQueries.sumIntervals(
     ledger.id,
-    entries.map((entry, index) =>
-      getPrecedingInterval(entry, entries[index - 1]),
+    newestFirstEntries.map((entry, index) =>
+      getFollowingInterval(entry, newestFirstEntries[index - 1]),
     ),
   );
 
-  const rows: LedgerRow[] = [];
-  entries.forEach((entry, index) => {
-    const previousRow = rows[index - 1];
-    const start =
-      previousRow && isInSameMonth(previousRow, entry)
-        ? previousRow
-        : monthStartPositions.get(getMonth(entry.date));
+  const rows = newestFirstEntries.map((entry, index) => {
+    const month = getMonth(entry.date);
+    const intervalEnd = positionsByMonth.get(month);
     const sum = intervalSums[index];
-    if (!start || !sum) {
+    if (!intervalEnd || !sum) {
       throw new Error(
         `entry "${entry.id}" must be stored in ledger "${ledger.id}"`,
       );
     }
-    rows.push({
+    const row = {
       ...entry,
-      rowNumber: start.rowNumber + sum.entryCount,
-      runningBalanceMinor: start.runningBalanceMinor + sum.netMinor,
-    });
+      rowNumber: intervalEnd.rowNumber - sum.entryCount,
+      runningBalanceMinor: intervalEnd.runningBalanceMinor - sum.netMinor,
+    };
+    positionsByMonth.set(month, row);
+    return row;
   });
-  return rows;
+  return rows.reverse();
+}
+
+/** Precondition: `entries` are consecutive, so that only the last needs a query. */
+export async function attachConsecutivePositions(
+  session: StorageSession,
+  ledger: Ledger,
+  entries: readonly Entry[],
+): Promise<LedgerRow[]> {
+  const [lastRow] = await attachRowPositions(
+    session,
+    ledger,
+    entries.slice(-1),
+  );
+  if (!lastRow) {
+    return [];
+  }
+  const netMinor = entries.reduce(
+    (sum, entry) => sum + getSignedAmount(entry),
+    0,
+  );
+  return calculateRunningBalances(
+    {
+      rowNumber: lastRow.rowNumber - entries.length,
+      runningBalanceMinor: lastRow.runningBalanceMinor - netMinor,
+    },
+    entries,
+  );
 }

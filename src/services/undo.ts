@@ -1,7 +1,6 @@
 import type {Entry} from '../domain/model';
 import {RuleViolationError} from '../domain/ruleViolation';
 import type {LedgerRepository} from '../ports/ledgerRepository';
-import {listDayEntries} from './entryOrder';
 import type {EntryRevision} from './entryWrites';
 import {finishLedgerChange} from './recordWrites';
 import {getTimestamp, type ServiceContext} from './serviceContext';
@@ -9,11 +8,13 @@ import {getTimestamp, type ServiceContext} from './serviceContext';
 /** Returns the values of `before` for the properties that the write changed. */
 function getReplacedValues(before: Entry, after: Entry): Partial<Entry> {
   const keys = Object.keys(before) as (keyof Entry)[];
-  return Object.fromEntries(
+  const values = Object.fromEntries(
     keys
       .filter(key => before[key] !== after[key])
       .map(key => [key, before[key]]),
   );
+  // A seq is relative to its date, so the two are restored together.
+  return before.date === after.date ? values : {...values, seq: before.seq};
 }
 
 /** Returns the entry with only this revision reversed, or undefined when a later change prevents that. */
@@ -37,16 +38,15 @@ async function findRevertedEntry(
 /** When another entry has taken `entry.seq`, increments the seq of that entry and of the later ones. */
 async function releaseSeq(
   repository: LedgerRepository,
-  entry: Entry,
+  {id, ledgerId, date, seq}: Entry,
 ): Promise<void> {
-  const dayEntries = await listDayEntries(repository, entry);
-  const laterEntries = dayEntries.filter(
-    ({id, seq}) => id !== entry.id && seq >= entry.seq,
-  );
-  if (laterEntries[0]?.seq === entry.seq) {
-    for (const laterEntry of laterEntries) {
-      await repository.updateEntry({...laterEntry, seq: laterEntry.seq + 1});
-    }
+  const [nextEntry] = await repository.listEntries(ledgerId, {
+    range: {startDate: date, endDate: date},
+    after: {date, seq, createdAt: ''},
+    limit: 1,
+  });
+  if (nextEntry?.seq === seq && nextEntry.id !== id) {
+    await repository.incrementSeqs(ledgerId, date, seq);
   }
 }
 
