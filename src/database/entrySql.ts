@@ -65,6 +65,7 @@ export function buildMatchCondition(criteria: SearchCriteria): SqlCondition {
     range,
     types,
     cleared,
+    unclearedOrUpdatedAfter,
     category,
     isTransfer,
     textAmountMinor,
@@ -87,6 +88,9 @@ export function buildMatchCondition(criteria: SearchCriteria): SqlCondition {
   }
   if (cleared !== undefined) {
     addTerm('cleared = ?', Number(cleared));
+  }
+  if (unclearedOrUpdatedAfter !== undefined) {
+    addTerm('(cleared = 0 OR updated_at > ?)', unclearedOrUpdatedAfter);
   }
   if (category !== undefined) {
     addTerm('category_key = ?', foldCase(category));

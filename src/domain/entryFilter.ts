@@ -1,5 +1,5 @@
 import type {DateRange} from './dates';
-import type {EntryType} from './model';
+import type {EntryType, IsoDateTime} from './model';
 
 /** Conditions that an entry must all meet. An absent condition matches every entry. */
 export interface EntryFilter {
@@ -8,6 +8,8 @@ export interface EntryFilter {
   range?: DateRange;
   types?: EntryType[];
   cleared?: boolean;
+  /** Matches uncleared entries, and cleared ones whose `updatedAt` is later than this instant. */
+  unclearedOrUpdatedAfter?: IsoDateTime;
   /** Matches the whole category, ignoring case; '' matches uncategorized entries. */
   category?: string;
   isTransfer?: boolean;

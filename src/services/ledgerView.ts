@@ -11,7 +11,7 @@ import {
   type RowWindow,
   type RowWindowRequest,
 } from './ledgerRows';
-import {getLedgerTotals, getTotalsThrough} from './recordReads';
+import {getLedger, getLedgerTotals, getTotalsThrough} from './recordReads';
 import type {ServiceContext} from './serviceContext';
 
 export interface LedgerViewRequest extends RowWindowRequest {
@@ -66,4 +66,13 @@ export function readLedgerView(
       rowWindow: await getRowWindow(context, session, ledger, windowRequest),
     };
   });
+}
+
+export function readLedger(
+  context: ServiceContext,
+  ledgerId: string,
+): Promise<Ledger> {
+  return context.storage.runRead(({repository}) =>
+    getLedger(repository, ledgerId),
+  );
 }
