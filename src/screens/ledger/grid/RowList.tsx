@@ -12,7 +12,12 @@ import {useLayout} from '../../../components/layout/useLayout';
 import type {LedgerRow} from '../../../domain/balances';
 import {ROW_WINDOW_SIZE, type RowWindow} from '../../../services/ledgerRows';
 import {PlaceholderRow} from './PlaceholderRow';
-import {getSpanStart, isWithinSpan, listSpanIndexes} from './rowSpan';
+import {
+  createSpanAround,
+  isWithinSpan,
+  listSpanIndexes,
+  slideSpan,
+} from './rowSpan';
 
 /** The window is read again each time the viewport has moved by this many rows. */
 const WINDOW_STEP = ROW_WINDOW_SIZE / 4;
@@ -48,37 +53,34 @@ export function RowList({
   const rowCount = rowWindow.matchTotals.entryCount;
   const {height: windowHeight} = useLayout();
   const listRef = useRef<FlashListRef<number>>(null);
-  const [spanStart, setSpanStart] = useState(() =>
-    getSpanStart(rowCount - 1, rowCount),
+  const [span, setSpan] = useState(() =>
+    createSpanAround(rowCount - 1, rowCount),
   );
   // A jump out of the span remounts the list at `rowIndex`.
   const [mount, setMount] = useState({key: 0, rowIndex: rowCount - 1});
   const [previousTarget, setPreviousTarget] = useState(scrollTarget);
   const rowIndexes = useMemo(
-    () => listSpanIndexes(spanStart, rowCount),
-    [spanStart, rowCount],
+    () => listSpanIndexes(span, rowCount),
+    [span, rowCount],
   );
 
   function remountAt(rowIndex: number) {
-    setSpanStart(getSpanStart(rowIndex, rowCount));
+    setSpan(createSpanAround(rowIndex, rowCount));
     setMount({key: mount.key + 1, rowIndex});
   }
 
   if (scrollTarget !== previousTarget) {
     setPreviousTarget(scrollTarget);
-    if (
-      scrollTarget &&
-      !isWithinSpan(scrollTarget.rowIndex, spanStart, rowCount)
-    ) {
+    if (scrollTarget && !isWithinSpan(scrollTarget.rowIndex, span, rowCount)) {
       remountAt(scrollTarget.rowIndex);
     }
-  } else if (spanStart > 0 && spanStart >= rowCount) {
+  } else if (span.start > 0 && span.start >= rowCount) {
     remountAt(rowCount - 1);
   }
 
   function scrollIntoView({rowIndex, isAlignedToTop = false}: ScrollTarget) {
     const list = listRef.current;
-    const index = rowIndex - spanStart;
+    const index = rowIndex - span.start;
     const rowLayout = list?.getLayout(index);
     if (!list || !rowLayout) {
       return;
@@ -103,13 +105,13 @@ export function RowList({
     if (!visibleRange || visibleRange.startIndex < 0) {
       return;
     }
-    const topIndex = spanStart + visibleRange.startIndex;
+    const topIndex = span.start + visibleRange.startIndex;
     const centerIndex =
-      spanStart + (visibleRange.startIndex + visibleRange.endIndex) / 2;
+      span.start + (visibleRange.startIndex + visibleRange.endIndex) / 2;
     onTopIndexChange(topIndex);
     onCenterIndexChange(Math.round(centerIndex / WINDOW_STEP) * WINDOW_STEP);
-    if (!isWithinSpan(topIndex, spanStart, rowCount)) {
-      setSpanStart(getSpanStart(topIndex, rowCount));
+    if (!isWithinSpan(topIndex, span, rowCount)) {
+      setSpan(slideSpan(span, topIndex, rowCount));
     }
   }
 
@@ -137,7 +139,7 @@ export function RowList({
         style={styles.list}
         data={rowIndexes}
         keyExtractor={String}
-        initialScrollIndex={Math.min(mount.rowIndex, rowCount - 1) - spanStart}
+        initialScrollIndex={Math.min(mount.rowIndex, rowCount - 1) - span.start}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         onLoad={handleViewportChange}

@@ -8,28 +8,51 @@ const SPAN_SIZE = 2000;
 /** The span slides when the viewport is within this many rows of an end that has more rows beyond it. */
 const SPAN_MARGIN = 200;
 
-/** Returns the start of a span around `rowIndex`. A span at the end of the ledger has room for new rows. */
-export function getSpanStart(rowIndex: number, rowCount: number): number {
-  return Math.max(
+/** `end` is exclusive, and may lie past the last row to leave room for new ones. */
+export interface RowSpan {
+  start: number;
+  end: number;
+}
+
+function countSpanRows({start, end}: RowSpan, rowCount: number): number {
+  return Math.max(0, Math.min(end, rowCount) - start);
+}
+
+export function createSpanAround(rowIndex: number, rowCount: number): RowSpan {
+  const start = Math.max(
     0,
     Math.min(rowIndex - SPAN_SIZE / 2, rowCount - SPAN_SIZE + SPAN_MARGIN),
   );
+  return {start, end: start + SPAN_SIZE};
 }
 
-export function listSpanIndexes(spanStart: number, rowCount: number): number[] {
-  const length = Math.max(0, Math.min(SPAN_SIZE, rowCount - spanStart));
-  return Array.from({length}, (_, offset) => spanStart + offset);
+export function listSpanIndexes(span: RowSpan, rowCount: number): number[] {
+  return Array.from(
+    {length: countSpanRows(span, rowCount)},
+    (_, offset) => span.start + offset,
+  );
 }
 
 /** Whether the span can show `rowIndex` without sliding. */
 export function isWithinSpan(
   rowIndex: number,
-  spanStart: number,
+  {start, end}: RowSpan,
   rowCount: number,
 ): boolean {
-  const spanEnd = spanStart + SPAN_SIZE;
   return (
-    (spanStart === 0 || rowIndex >= spanStart + SPAN_MARGIN) &&
-    (spanEnd >= rowCount || rowIndex < spanEnd - SPAN_MARGIN)
+    (start === 0 || rowIndex >= start + SPAN_MARGIN) &&
+    (end >= rowCount || rowIndex < end - SPAN_MARGIN)
   );
+}
+
+/** The result has another row count than `span`, because only then does FlashList keep the visible rows in position. */
+export function slideSpan(
+  span: RowSpan,
+  rowIndex: number,
+  rowCount: number,
+): RowSpan {
+  const nextSpan = createSpanAround(rowIndex, rowCount);
+  const hasSameRowCount =
+    countSpanRows(nextSpan, rowCount) === countSpanRows(span, rowCount);
+  return hasSameRowCount ? {...nextSpan, start: nextSpan.start + 1} : nextSpan;
 }
