@@ -1,0 +1,91 @@
+/** What the words in marker, status and label cells mean. */
+import type {Sign} from './importModel';
+import {compileTerms, normalizeWords, splitTerms} from './words';
+
+function createWordSet(termList: string, symbols: string[] = []): Set<string> {
+  return new Set([...splitTerms(termList), ...symbols]);
+}
+
+/** A cell without letters, such as "+" or "1", is its own key. */
+function getWordKey(cell: string): string {
+  return normalizeWords(cell) || cell;
+}
+
+const DEBIT_MARKERS = createWordSet(
+  `d, dr, db, dbit, deb, debit, debet, débito, s, soll, af, out, withdrawal, payment, purchase, sale, check, cheque, fee, charge,
+  atm, pos, expense, belastung, lastschrift, ausgang, ausgabe, cargo, debe, gasto, dare, addebito, uscita, saída, uttag,
+  obciążenie, borç, расход, 出金, 支出, 출금`,
+  ['-', '−'],
+);
+const CREDIT_MARKERS = createWordSet(
+  `c, cr, crdt, credit, crédito, k, kredit, h, haben, bij, in, deposit, dep, refund, return, income, gutschrift, eingang, einnahme,
+  abono, haber, ingreso, avere, accredito, entrata, entrada, insättning, uznanie, alacak, приход, 入金, 收入, 입금`,
+  ['+'],
+);
+
+export function findMarkerSign(cell: string): Sign | undefined {
+  const key = getWordKey(cell);
+  if (DEBIT_MARKERS.has(key)) {
+    return -1;
+  }
+  return CREDIT_MARKERS.has(key) ? 1 : undefined;
+}
+
+const STATUS_WORDS = {
+  cleared: createWordSet(
+    `true, t, yes, y, x, c, r, ok, cleared, reconciled, wahr, ja, j, vrai, oui, verdadero, sí, vero, verdadeiro, sim, waar, sant, sann,
+    sand, tosi, kyllä, prawda, tak, pravda, ano, igaz, igen, doğru, evet, adevărat, da, истина, да, αληθές, ναι, はい, 是, 真, 예, 참, نعم, हाँ`,
+    ['1', '*', '✓', '✔', '☑', '✅'],
+  ),
+  uncleared: createWordSet(
+    `false, f, no, n, uncleared, not cleared, falsch, nein, faux, non, falso, não, onwaar, nee, falskt, falsk, usann, nej, nei, epätosi, ei,
+    fałsz, nie, nepravda, ne, hamis, nem, yanlış, yanliş, hayır, fals, nu, ложь, нет, ψευδές, όχι, いいえ, 否, 假, 偽, 아니요, 거짓, لا, नहीं,
+    pending, vorgemerkt, ausstehend, en attente, pendiente, pendente, in sospeso`,
+    ['0', '-', '✗', '☐'],
+  ),
+  failed: createWordSet(
+    `declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided, abgelehnt, refusé, annulé, rechazado, rifiutato, recusado`,
+  ),
+};
+
+export function findStatus(cell: string) {
+  const key = getWordKey(cell);
+  return (['cleared', 'uncleared', 'failed'] as const).find(status =>
+    STATUS_WORDS[status].has(key),
+  );
+}
+
+const BALANCE_TERMS = `balance, bal, saldo, solde, kontostand, bestand, brought forward, carried forward, b/f, c/f, остаток, 残高, 繰越, 余额`;
+const TOTAL_TERMS = `total, totals, totale, totales, totaux, totaal, totalt, subtotal, sum, summe, summa, suma, gesamt, razem, yhteensä,
+  toplam, итого, 合計, 合计, 합계`;
+const QUALIFIER_TERMS = `opening, closing, beginning, starting, ending, previous, initial, final, daily, current, available, ledger, statement,
+  account, forward, brought, carried, b/f, c/f, grand, net, debits, credits, deposits, withdrawals, payments, amount, as, of, on, at,
+  anfangs, end, schluss, eröffnungs, alter, neuer, am, vom, per, ancien, nouveau, précédent, créditeur, débiteur, au, anterior, inicial,
+  actual, atual, do, dia, al, em, iniziale, finale, contabile, begin, eind, ingående, utgående, inngående, początkowe, końcowe,
+  входящий, исходящий, 前月, 期初, 期末`;
+
+/** Matches a noun among qualifiers, in text without spaces, so that compounds and "S A L D O" match too. */
+function compileLabel(nounList: string): RegExp {
+  const joinTerms = (termList: string) =>
+    splitTerms(termList).join('|').replaceAll(' ', '');
+  const qualifiers = `(?:${joinTerms(QUALIFIER_TERMS)}){0,4}`;
+  return new RegExp(`^${qualifiers}(?:${joinTerms(nounList)})${qualifiers}$`);
+}
+
+const BALANCE_LABEL = compileLabel(BALANCE_TERMS);
+const TOTAL_LABEL = compileLabel(TOTAL_TERMS);
+const SUMMARY_WORD = compileTerms(`${BALANCE_TERMS}, ${TOTAL_TERMS}`);
+
+/** True for "Beginning balance as of 04/01/2025", and false for "Balance transfer". */
+export function isBalanceLabel(cell: string): boolean {
+  return BALANCE_LABEL.test(normalizeWords(cell).replaceAll(' ', ''));
+}
+
+/** True for "Total debits", and false for "Total Fuels". */
+export function isTotalLabel(cell: string): boolean {
+  return TOTAL_LABEL.test(normalizeWords(cell).replaceAll(' ', ''));
+}
+
+export function hasSummaryWord(cell: string): boolean {
+  return SUMMARY_WORD.test(normalizeWords(cell));
+}

@@ -1,0 +1,75 @@
+/** Splits CSV text into records, one bounded chunk at a time. */
+import Papa from 'papaparse';
+import type {CsvRecord} from './importModel';
+
+const CHUNK_LENGTH = 65_536;
+
+export interface TextPosition {
+  offset: number;
+  lineNumber: number;
+}
+
+export const TEXT_START: TextPosition = {offset: 0, lineNumber: 1};
+
+export interface CsvDialect {
+  delimiter: string;
+  /** '\n' also covers CRLF and mixed line ends, because cells are trimmed. */
+  newline: '\n' | '\r';
+}
+
+function countOccurrences(text: string, character: string): number {
+  return text.split(character).length - 1;
+}
+
+/** Splits a line whose quotes are unbalanced, so that it cannot absorb the lines after it. */
+function splitMalformedLine(line: string, delimiter: string): string[] {
+  return line
+    .split(delimiter)
+    .map(cell => cell.trim().replace(/^"([^"]*)"?$/, '$1'));
+}
+
+/** Parses the complete records within CHUNK_LENGTH of `start`, and always advances by at least one line. */
+export function parseRecordChunk(
+  text: string,
+  dialect: CsvDialect,
+  start: TextPosition,
+): {records: CsvRecord[]; end: TextPosition} {
+  const chunk = text.slice(start.offset, start.offset + CHUNK_LENGTH);
+  const isLastChunk = start.offset + chunk.length === text.length;
+  const records: CsvRecord[] = [];
+  let {offset, lineNumber} = start;
+
+  function addRecord(rawCells: string[], source: string) {
+    const cells = rawCells.map(cell => cell.trim());
+    if (cells.some(cell => cell !== '')) {
+      records.push({lineNumber, cells});
+    }
+    offset += source.length;
+    lineNumber += countOccurrences(source, dialect.newline);
+  }
+
+  Papa.parse<string[]>(chunk, {
+    ...dialect,
+    fastMode: false,
+    step({data, errors, meta}, parser) {
+      const source = text.slice(offset, start.offset + meta.cursor);
+      const isIncomplete = !isLastChunk && meta.cursor >= chunk.length;
+      const hasUnclosedQuote = errors.some(
+        ({code}) =>
+          code === 'MissingQuotes' || source.trim().includes(dialect.newline),
+      );
+      if (isIncomplete || hasUnclosedQuote) {
+        parser.abort();
+      } else {
+        addRecord(data, source);
+      }
+    },
+  });
+
+  if (offset === start.offset) {
+    const lineEnd = text.indexOf(dialect.newline, offset);
+    const line = text.slice(offset, lineEnd < 0 ? undefined : lineEnd + 1);
+    addRecord(splitMalformedLine(line, dialect.delimiter), line);
+  }
+  return {records, end: {offset, lineNumber}};
+}

@@ -1,0 +1,170 @@
+/** Sorts the records of a table into entries, errors and lines that are not transactions. */
+import {isBlankAmount} from './amountCells';
+import {hasSummaryWord, isBalanceLabel, isTotalLabel} from './cellWords';
+import {isTransactionLike, type CsvTable} from './csvTable';
+import {parseDateCell, splitDate} from './dateCells';
+import {
+  getCell,
+  type Cells,
+  type CsvRecord,
+  type ImportRow,
+  type RowError,
+} from './importModel';
+import {countWhere} from './collections';
+import {readSignedAmount} from './rowAmount';
+import {readRow, type RowFormat} from './rowReader';
+import {countLetters} from './words';
+
+/** A whole row in one cell, as when its delimiter differs from the file's. */
+const UNSPLIT_ROW = /^\d+[-/.]\w+[-/.]\d+"?[,;\t|].*\d/;
+
+export interface ClassifiedRecords {
+  /** In file order. */
+  rows: ImportRow[];
+  errors: RowError[];
+  /** Titles, balance rows, totals and notes. */
+  ignoredRecords: CsvRecord[];
+}
+
+/** Returns the indexes of the first and last dated record, and which of the two is older. */
+function findDatedRange(records: readonly CsvRecord[], format: RowFormat) {
+  const getDate = (record?: CsvRecord) =>
+    parseDateCell(
+      getCell(record?.cells ?? [], format.columns.date),
+      format.dateOrder,
+    ) ?? '';
+  const firstIndex = records.findIndex(getDate);
+  let lastIndex = records.length - 1;
+  while (lastIndex > firstIndex && !getDate(records[lastIndex])) {
+    lastIndex -= 1;
+  }
+  const isNewestFirst =
+    getDate(records[firstIndex]) > getDate(records[lastIndex]);
+  return {
+    firstIndex,
+    lastIndex,
+    oldestIndex: isNewestFirst ? lastIndex : firstIndex,
+  };
+}
+
+/** Pass each of `table.records` to `classifyRecord` in order, then read `result`. */
+export function createRecordClassifier(table: CsvTable, format: RowFormat) {
+  const {columns, isOwnFormat} = format;
+  const {firstIndex, lastIndex, oldestIndex} = findDatedRange(
+    table.records,
+    format,
+  );
+  const result: ClassifiedRecords = {rows: [], errors: [], ignoredRecords: []};
+  let netMinor = 0;
+
+  /** True when the amounts are those of a totals line: both sides at once, or the sum so far. */
+  function holdsTotals(cells: Cells): boolean {
+    const amount = readSignedAmount(cells, format);
+    return typeof amount === 'number'
+      ? result.rows.length > 1 && amount === netMinor
+      : amount.code === 'twoAmounts';
+  }
+
+  /** True for an opening balance, and for a balance that an adjacent row repeats. */
+  function holdsOnlyBalance(index: number): boolean {
+    const [previous, balance = '', next] = [index - 1, index, index + 1].map(
+      recordIndex =>
+        getCell(table.records[recordIndex]?.cells ?? [], columns.balance),
+    );
+    return (
+      !isBlankAmount(balance) &&
+      (index === oldestIndex || balance === previous || balance === next)
+    );
+  }
+
+  function isIgnoredDatedRecord(
+    cells: Cells,
+    index: number,
+    errorCode?: RowError['code'],
+  ): boolean {
+    const description = getCell(cells, columns.description);
+    if (errorCode === 'missingAmount') {
+      return (
+        cells.some(isBalanceLabel) ||
+        (!isOwnFormat &&
+          (holdsOnlyBalance(index) || countWhere(cells, Boolean) === 1))
+      );
+    }
+    // In the app's own export, "Opening balance" is an entry that the user typed.
+    return (
+      !isOwnFormat &&
+      (isBalanceLabel(description) ||
+        (index === lastIndex &&
+          isTotalLabel(description) &&
+          holdsTotals(cells)))
+    );
+  }
+
+  function isIgnoredUndatedRecord(cells: Cells, index: number): boolean {
+    const dateCell = getCell(cells, columns.date);
+    const label = cells.find(Boolean) ?? '';
+    if (
+      cells.join() === table.header?.join() ||
+      hasSummaryWord(dateCell) ||
+      isBalanceLabel(label) ||
+      isTotalLabel(label)
+    ) {
+      return true;
+    }
+    const isOutsideTable = index < firstIndex || index > lastIndex;
+    const hasNumber = [columns.amount, columns.debit, columns.credit].some(
+      columnIndex => /\d/.test(getCell(cells, columnIndex)),
+    );
+    if (!hasNumber) {
+      return (
+        !UNSPLIT_ROW.test(label) &&
+        (isOutsideTable || !isTransactionLike(cells))
+      );
+    }
+    const hasDescription =
+      countLetters(getCell(cells, columns.description)) > 0;
+    return (
+      isOutsideTable &&
+      !/\d/.test(dateCell) &&
+      (!hasDescription || holdsTotals(cells))
+    );
+  }
+
+  function classifyRecord(record: CsvRecord, index: number): void {
+    const {cells, lineNumber} = record;
+    const row = readRow(record, format);
+    const errorCode = 'code' in row ? row.code : undefined;
+    const isDated =
+      !errorCode || splitDate(getCell(cells, columns.date)) !== undefined;
+    if (
+      isDated
+        ? isIgnoredDatedRecord(cells, index, errorCode)
+        : isIgnoredUndatedRecord(cells, index)
+    ) {
+      result.ignoredRecords.push(record);
+    } else if ('code' in row) {
+      result.errors.push({...row, lineNumber});
+    } else {
+      result.rows.push(row);
+      netMinor += row.signedAmountMinor;
+    }
+  }
+
+  for (const record of table.titleRecords) {
+    const description = getCell(record.cells, columns.description);
+    const isTransaction =
+      !('code' in readRow(record, format)) &&
+      countLetters(description) > 0 &&
+      !hasSummaryWord(description);
+    if (isTransaction) {
+      result.errors.push({
+        code: 'aboveHeader',
+        value: description,
+        lineNumber: record.lineNumber,
+      });
+    } else {
+      result.ignoredRecords.push(record);
+    }
+  }
+  return {classifyRecord, result};
+}

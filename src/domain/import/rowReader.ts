@@ -1,0 +1,119 @@
+/** Reads one record as an entry, or finds its first error. */
+import type {EntryType} from '../model';
+import {parseBalanceCell} from './amountCells';
+import type {CellFormat} from './cellFormat';
+import {findMarkerSign, findStatus} from './cellWords';
+import {parseDateCell} from './dateCells';
+import {
+  getCell,
+  type CellError,
+  type Cells,
+  type CsvRecord,
+  type ImportRow,
+} from './importModel';
+import {readSignedAmount} from './rowAmount';
+import {readRowText} from './rowText';
+
+export interface RowFormat extends CellFormat {
+  /** A filled cell at or past this index means that an unquoted delimiter shifted the row. */
+  columnCount: number;
+  /** The description of a bank row that has no text at all. */
+  fallbackDescription: string;
+}
+
+function readType(
+  cells: Cells,
+  signedAmountMinor: number,
+  format: RowFormat,
+): EntryType | CellError {
+  const value = getCell(cells, format.columns.marker);
+  if (
+    format.isOwnFormat &&
+    findMarkerSign(value) === -Math.sign(signedAmountMinor)
+  ) {
+    return {code: 'typeConflict', value};
+  }
+  if (signedAmountMinor > 0) {
+    return 'deposit';
+  }
+  return value.toLowerCase() === 'withdrawal' ? 'withdrawal' : 'payment';
+}
+
+/** A bank's row is cleared unless the file says otherwise. */
+function readCleared(cells: Cells, format: RowFormat): boolean | CellError {
+  const value = getCell(cells, format.columns.status);
+  if (value === '') {
+    return !format.isOwnFormat;
+  }
+  const status = findStatus(value);
+  if (status === 'failed') {
+    return {code: 'notCompleted', value};
+  }
+  return status === undefined && format.isOwnFormat
+    ? {code: 'invalidCleared', value}
+    : status !== 'uncleared';
+}
+
+function findRecordError(
+  cells: Cells,
+  format: RowFormat,
+): CellError | undefined {
+  const extraCell = cells.slice(format.columnCount).find(Boolean);
+  if (extraCell !== undefined) {
+    return {code: 'extraCells', value: extraCell};
+  }
+  const currencyCode =
+    getCell(cells, format.columns.currency) || format.currency.code;
+  return format.currencyCodes.length > 1 &&
+    currencyCode !== format.currency.code
+    ? {code: 'otherCurrency', value: currencyCode}
+    : undefined;
+}
+
+export function readRow(
+  {lineNumber, cells}: CsvRecord,
+  format: RowFormat,
+): ImportRow | CellError {
+  const dateCell = getCell(cells, format.columns.date);
+  const date = parseDateCell(dateCell, format.dateOrder);
+  if (date === undefined) {
+    return {code: dateCell ? 'invalidDate' : 'missingDate', value: dateCell};
+  }
+  const amount =
+    findRecordError(cells, format) ?? readSignedAmount(cells, format);
+  if (typeof amount !== 'number') {
+    return amount;
+  }
+  const type = readType(cells, amount, format);
+  if (typeof type !== 'string') {
+    return type;
+  }
+  const cleared = readCleared(cells, format);
+  if (typeof cleared !== 'boolean') {
+    return cleared;
+  }
+  const text = readRowText(cells, format);
+  if (text.description === '' && format.isOwnFormat) {
+    return {code: 'missingDescription', value: ''};
+  }
+  return {
+    lineNumber,
+    signedAmountMinor: amount,
+    balanceMinor: parseBalanceCell(
+      getCell(cells, format.columns.balance),
+      format,
+    ),
+    sourceText: text.sourceText,
+    isTruncated: text.isTruncated,
+    fields: {
+      date,
+      type,
+      amountMinor: Math.abs(amount),
+      reference: text.reference,
+      description: text.description || format.fallbackDescription,
+      category: text.category,
+      memo: text.memo,
+      cleared,
+    },
+  };
+}
