@@ -6,6 +6,7 @@ import {
   MAX_CSV_MEGABYTES,
   MAX_CSV_ROW_COUNT,
   type CellError,
+  type DecimalMark,
   type RefusalCode,
 } from '../domain/import/importModel';
 import {exceedsLength, truncateText} from '../domain/text';
@@ -61,4 +62,8 @@ export function describeQuestion(
     title: t(`importing.question.${question.kind}.title`, values),
     message: t(`importing.question.${question.kind}.message`, values),
   };
+}
+
+export function describeDecimalMark(t: TFunction, mark: DecimalMark): string {
+  return t(`importing.decimalMark.${mark === '.' ? 'dot' : 'comma'}`);
 }

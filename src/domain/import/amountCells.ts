@@ -13,7 +13,7 @@ const DIRECTION_CONTROLS = /[\u200b\u200e\u200f\u202a-\u202e]/g;
 /** As in "120,-" and "120.–", which are whole amounts and not negative. */
 const ZERO_FRACTION_DASH = /(\d)[.,]-{1,2}(?!\d)/;
 const CURRENCY_SYMBOLS =
-  /(?:\b[A-Z]{1,2})?\$|[¢£¥฿\u20a0-\u20c0円元원\\]|^R(?= ?-?\d)|S\/\.?|\b(?:[Kk]r|Rs|Rp|RM|S?Fr|Ft|TL|lei)(?![a-z])\.?|zł|Kč|(?:руб|грн|лв)\.?/g;
+  /(?:\b[A-Z]{1,2})?\$|[¢£¥฿\u20a0-\u20c0円元원\\]|\bR(?= ?-?\d)|S\/\.?|\b(?:[Kk]r|Rs|Rp|RM|S?Fr|Ft|TL|lei)(?![a-z])\.?|zł|Kč|(?:руб|грн|лв)\.?/g;
 const DEBIT_AFFIX = /^(?:-|\(-?\)|-?(?:dr|db|d|s|af|debit)\.?|\(dr\))$/i;
 const CREDIT_AFFIX = /^(?:\+|\+?(?:cr|c|h|bij|credit)\.?|\(cr\))$/i;
 

@@ -1,7 +1,7 @@
 /** Lists the ways in which a table's columns may hold the amount, most likely first. */
 import type {Currency} from '../currencies';
-import {isNonzeroAmount, splitAmount} from './amountCells';
-import {findMarkerSign} from './cellWords';
+import {isNonzeroAmount} from './amountCells';
+import {findMaximum} from './collections';
 import {
   excludeByHeading,
   filterByHeading,
@@ -9,11 +9,9 @@ import {
 } from './columnProfiles';
 import {isHeadingOf} from './headerWords';
 import type {ColumnMapping} from './importModel';
-import {countWhere, findMaximum} from './collections';
+import {listMarkerCandidates} from './markerColumn';
 
 const MAX_CANDIDATE_COUNT = 8;
-const MIN_KNOWN_MARKER_RATIO = 0.6;
-const MAX_MARKER_LENGTH = 16;
 
 export interface AmountLayout {
   columns: ColumnMapping;
@@ -23,17 +21,9 @@ export interface AmountLayout {
   isCertain: boolean;
 }
 
-function hasNegativeAmount({filledCells}: ColumnProfile): boolean {
-  return filledCells.some(cell => splitAmount(cell)?.sign === -1);
-}
-
 /** A sign, mark or symbol tells money from counters, check numbers and account numbers. */
 function isFormattedAsMoney({filledCells}: ColumnProfile): boolean {
   return filledCells.some(cell => /[^\d ="']/.test(cell));
-}
-
-function getNonzeroRatio({cells}: ColumnProfile): number {
-  return countWhere(cells, isNonzeroAmount) / cells.length;
 }
 
 /** True when no row uses both columns, and nearly every row uses one. */
@@ -41,10 +31,10 @@ function areComplementary(
   first: ColumnProfile,
   second: ColumnProfile,
 ): boolean {
-  const ratios = [getNonzeroRatio(first), getNonzeroRatio(second)] as const;
   return (
-    !ratios.includes(0) &&
-    ratios[0] + ratios[1] > 0.5 &&
+    first.nonzeroRatio > 0 &&
+    second.nonzeroRatio > 0 &&
+    first.nonzeroRatio + second.nonzeroRatio > 0.5 &&
     !first.cells.some(
       (cell, index) =>
         isNonzeroAmount(cell) && isNonzeroAmount(second.cells[index] ?? ''),
@@ -52,77 +42,15 @@ function areComplementary(
   );
 }
 
-function holdsKnownMarkers({
-  filledCells,
-  distinctCells,
-}: ColumnProfile): boolean {
-  const isKnown = (cell: string) => findMarkerSign(cell) !== undefined;
-  // Of a pair such as W and D, one known letter says nothing about its meaning.
-  return distinctCells.length <= 2
-    ? distinctCells.length > 0 && distinctCells.every(isKnown)
-    : countWhere(filledCells, isKnown) >=
-        filledCells.length * MIN_KNOWN_MARKER_RATIO;
-}
-
-function holdsTwoWords({
-  cells,
-  filledCells,
-  distinctCells,
-}: ColumnProfile): boolean {
-  return (
-    distinctCells.length === 2 &&
-    cells.length > 2 &&
-    filledCells.length === cells.length &&
-    distinctCells.every(
-      cell => cell.length <= MAX_MARKER_LENGTH && !/\d/.test(cell),
-    )
-  );
-}
-
-/** Adds the column that gives `amount` its sign, where it needs one. */
 function listSingleColumnLayouts(
   amount: ColumnProfile,
   profiles: ColumnProfile[],
   isCertain: boolean,
 ): AmountLayout[] {
-  const layout = {columns: {amount: amount.index}, isCertain};
-  const addMarker = ({index}: ColumnProfile) => ({
-    columns: {amount: amount.index, marker: index},
+  return listMarkerCandidates(amount, profiles).map(marker => ({
+    columns: {amount: amount.index, marker: marker?.index},
     isCertain,
-  });
-  const candidates = excludeByHeading(
-    profiles,
-    'payee',
-    'description',
-    'category',
-    'status',
-    'currency',
-  );
-  const marker = findMaximum(
-    candidates.filter(holdsKnownMarkers),
-    ({distinctCells}) => Number(distinctCells.every(findMarkerSign)),
-    ({distinctCells}) => new Set(distinctCells.map(findMarkerSign)).size,
-    // A balance may have a marker column of its own.
-    ({index}) => -Math.abs(index - amount.index),
-  );
-  if (hasNegativeAmount(amount)) {
-    // A card statement signs its amounts opposite to their markers.
-    const isInverted = marker?.cells.every(
-      (cell, index) =>
-        findMarkerSign(cell) ===
-        -(splitAmount(amount.cells[index] ?? '')?.sign ?? 1),
-    );
-    return [marker && isInverted ? addMarker(marker) : layout];
-  }
-  if (marker) {
-    return [addMarker(marker)];
-  }
-  const hasOtherText =
-    countWhere(profiles, ({content}) => content === 'text') > 1;
-  return [
-    ...(hasOtherText ? candidates.filter(holdsTwoWords).map(addMarker) : []),
-    layout,
-  ];
+  }));
 }
 
 function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
@@ -133,7 +61,7 @@ function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
     'reference',
     'date',
   );
-  const findFullest = (columns: ColumnProfile[]) =>
+  const findBestColumn = (columns: ColumnProfile[]) =>
     findMaximum(
       columns,
       ({content}) => Number(content === 'number'),
@@ -143,13 +71,13 @@ function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
             !isHeadingOf('fee', heading),
         ),
       ({heading}) => Number(isHeadingOf('netAmount', heading)),
-      getNonzeroRatio,
+      ({nonzeroRatio}) => nonzeroRatio,
     );
   const debits = filterByHeading(candidates, 'debit');
   const credits = filterByHeading(candidates, 'credit');
-  const debit = findFullest(excludeByHeading(debits, 'credit'));
-  const credit = findFullest(excludeByHeading(credits, 'debit'));
-  const amount = findFullest([
+  const debit = findBestColumn(excludeByHeading(debits, 'credit'));
+  const credit = findBestColumn(excludeByHeading(credits, 'debit'));
+  const amount = findBestColumn([
     ...filterByHeading(
       excludeByHeading(candidates, 'debit', 'credit'),
       'amount',
@@ -158,17 +86,25 @@ function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
     ...filterByHeading(debits, 'credit'),
   ]);
   const hasFilledPair =
-    debit && credit && getNonzeroRatio(debit) + getNonzeroRatio(credit) > 0.5;
+    debit && credit && debit.nonzeroRatio + credit.nonzeroRatio > 0.5;
+  const findComplement = (column: ColumnProfile) =>
+    excludeByHeading(candidates, 'fee').find(other =>
+      areComplementary(column, other),
+    );
   if (amount && !hasFilledPair) {
-    return listSingleColumnLayouts(amount, profiles, true);
+    // Two amount columns that take turns are a debit and a credit column, in unknown words.
+    return findComplement(amount)
+      ? []
+      : listSingleColumnLayouts(amount, profiles, true);
   }
   const namedColumn = debit ?? credit;
   if (!namedColumn) {
     return [];
   }
-  const otherColumn = candidates.find(other =>
-    areComplementary(namedColumn, other),
-  );
+  const otherColumn = (debit && credit) ?? findComplement(namedColumn);
+  if (!otherColumn && namedColumn.negativeCount > 0) {
+    return listSingleColumnLayouts(namedColumn, profiles, true);
+  }
   const columns = {
     debit: (debit ?? otherColumn)?.index,
     credit: (credit ?? otherColumn)?.index,
@@ -185,9 +121,7 @@ function listUnnamedLayouts(
     'balance',
     'identifier',
     'checkNumber',
-  ).filter(
-    profile => profile.content === 'number' && getNonzeroRatio(profile) > 0,
-  );
+  ).filter(profile => profile.content === 'number' && profile.nonzeroRatio > 0);
   const formattedColumns = numberColumns.filter(isFormattedAsMoney);
   const moneyColumns =
     formattedColumns.length === 0 && currency.minorDigits === 0
@@ -203,16 +137,19 @@ function listUnnamedLayouts(
       .filter(credit => areComplementary(debit, credit))
       .map(credit => ({
         columns: {debit: debit.index, credit: credit.index},
-        isCertain: hasNegativeAmount(debit) && !hasNegativeAmount(credit),
+        isCertain: debit.negativeCount > 0 && credit.negativeCount === 0,
       })),
+  );
+  const fullColumns = moneyColumns.filter(
+    ({nonzeroRatio}) => nonzeroRatio > 0.5,
   );
   const singleLayouts = candidates.flatMap(amount =>
     listSingleColumnLayouts(
       amount,
       profiles,
       pairLayouts.length === 0 &&
-        moneyColumns.length === 1 &&
-        moneyColumns.includes(amount),
+        fullColumns.length === 1 &&
+        fullColumns.includes(amount),
     ),
   );
   return [...pairLayouts, ...singleLayouts];

@@ -1,7 +1,7 @@
 /** Decides how a file writes its dates, numbers and signs, from the evidence of all its rows. */
 import type {Currency} from '../currencies';
 import {isNonzeroAmount, splitAmount, type NumberFormat} from './amountCells';
-import {findMarkerSign} from './cellWords';
+import {findMarkerSign, isUnknownMarkerPair} from './cellWords';
 import {splitDate, type DateParts} from './dateCells';
 import {listPossibleDateOrders} from './dateOrder';
 import {
@@ -149,8 +149,11 @@ export function resolveCellFormat(
   }
 
   const markers = [...evidence.markers].filter(Boolean);
-  const hasUnknownPair = markers.length === 2 && !markers.every(findMarkerSign);
-  if (hasUnknownPair && columns.amount !== undefined && !debitMarker) {
+  if (
+    isUnknownMarkerPair(markers) &&
+    columns.amount !== undefined &&
+    !debitMarker
+  ) {
     questions.push({kind: 'debitMarker', markers});
   }
 

@@ -31,6 +31,11 @@ export function findMarkerSign(cell: string): Sign | undefined {
   return CREDIT_MARKERS.has(key) ? 1 : undefined;
 }
 
+/** True for two distinct markers whose meaning the user or a balance column must settle. */
+export function isUnknownMarkerPair(markers: readonly string[]): boolean {
+  return markers.length === 2 && !markers.every(findMarkerSign);
+}
+
 const STATUS_WORDS = {
   cleared: createWordSet(
     `true, t, yes, y, x, c, r, ok, cleared, reconciled, wahr, ja, j, vrai, oui, verdadero, sí, vero, verdadeiro, sim, waar, sant, sann,

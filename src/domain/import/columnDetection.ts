@@ -1,6 +1,8 @@
 /** Gives each column its role. The columns that hold money are detected in moneyColumns.ts. */
 import {isCurrencyCode, type Currency} from '../currencies';
 import type {AmountLayout} from './amountLayouts';
+import {findMarkerSign} from './cellWords';
+import {countWhere, findMaximum} from './collections';
 import {
   excludeByHeading,
   filterByHeading,
@@ -12,7 +14,6 @@ import {splitDate} from './dateCells';
 import {isHeadingOf} from './headerWords';
 import {COLUMN_ROLES, type ColumnMapping, type ColumnRole} from './importModel';
 import {detectMoneyColumns} from './moneyColumns';
-import {countWhere, findMaximum} from './collections';
 import {countLetters, normalizeWords} from './words';
 
 const OWN_FORMAT_HEADINGS: Partial<Record<ColumnRole, string>> = {
@@ -71,7 +72,10 @@ function findTextColumns(profiles: ColumnProfile[]): ColumnMapping {
   const [description, memo] = new Set([
     ...filterByHeading(candidates, 'payee'),
     ...filterByHeading(candidates, 'description'),
-    ...filterByHeading(candidates, 'memo'),
+    // A "Details" column may hold nothing but DEBIT and CREDIT.
+    ...filterByHeading(candidates, 'memo').filter(
+      ({cells}) => !cells.every(findMarkerSign),
+    ),
   ]);
   const isDescriptionNamed =
     description !== undefined &&
@@ -105,16 +109,20 @@ function findReferenceColumn(profiles: ColumnProfile[]) {
   );
 }
 
-/** Beside a second amount column, a currency column may describe that one, so it is left unused. */
+/** A currency column next to an unused amount column describes that one, and so is unused too. */
 function findCurrencyColumn(profiles: ColumnProfile[]) {
-  const hasOtherAmount = filterByHeading(
+  const otherAmounts = filterByHeading(
     excludeByHeading(profiles, 'grossAmount', 'fee'),
     'amount',
-  ).some(({content}) => content === 'number');
+  );
   return filterByHeading(
     excludeByHeading(profiles, 'foreignAmount'),
     'currency',
-  ).find(({cells}) => !hasOtherAmount && cells.every(isCurrencyCode));
+  ).find(
+    ({index, cells}) =>
+      cells.every(isCurrencyCode) &&
+      otherAmounts.every(other => Math.abs(other.index - index) > 1),
+  );
 }
 
 export function detectColumns(
@@ -132,6 +140,10 @@ export function detectColumns(
   const money = detectMoneyColumns(table, listUnused(), currency);
   Object.assign(columns, money.columns);
   Object.assign(columns, findTextColumns(listUnused()));
+  columns.payer = filterByHeading(
+    excludeByHeading(listUnused(), 'identifier'),
+    'payer',
+  ).find(({content}) => content === 'text')?.index;
   columns.reference = findReferenceColumn(listUnused())?.index;
   columns.category = filterByHeading(listUnused(), 'category')[0]?.index;
   columns.status = filterByHeading(listUnused(), 'status')[0]?.index;

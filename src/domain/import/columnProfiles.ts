@@ -1,10 +1,15 @@
 /** Describes each column by what its sampled cells hold. */
-import {isAmountLike, isBlankAmount} from './amountCells';
+import {
+  isAmountLike,
+  isBlankAmount,
+  isNonzeroAmount,
+  splitAmount,
+} from './amountCells';
+import {countWhere} from './collections';
 import type {CsvTable} from './csvTable';
 import {isDateLike} from './dateCells';
 import {isHeadingOf, type HeadingKind} from './headerWords';
 import {getCell} from './importModel';
-import {countWhere} from './collections';
 
 export interface ColumnProfile {
   index: number;
@@ -14,6 +19,9 @@ export interface ColumnProfile {
   cells: string[];
   filledCells: string[];
   distinctCells: string[];
+  /** The fraction of `cells` with a digit other than 0. */
+  nonzeroRatio: number;
+  negativeCount: number;
   /** What at least half of the filled cells hold. */
   content: 'empty' | 'date' | 'number' | 'text';
 }
@@ -41,6 +49,8 @@ export function profileColumns(table: CsvTable): ColumnProfile[] {
       cells,
       filledCells,
       distinctCells: [...new Set(filledCells)],
+      nonzeroRatio: countWhere(cells, isNonzeroAmount) / cells.length,
+      negativeCount: countWhere(cells, cell => splitAmount(cell)?.sign === -1),
       content: classifyContent(filledCells),
     };
   });

@@ -1,21 +1,19 @@
-import {parseRecordChunk, TEXT_START, type CsvDialect} from './csvRecords';
-import {isNamedHeader, isTransactionLike} from './csvTable';
 import {countWhere, findMaximum} from './collections';
+import {
+  countOccurrences,
+  parseRecordChunk,
+  TEXT_START,
+  type CsvDialect,
+} from './csvRecords';
+import {isNamedHeader, isTransactionLike} from './csvTable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 4096;
-const MAX_CONTROL_CHARACTER_RATIO = 0.02;
+const MAX_NUL_COUNT = 2;
 
 export function isBinaryText(text: string): boolean {
-  const characters = text.slice(0, SAMPLE_LENGTH).split('');
-  const controlCount = countWhere(
-    characters,
-    character => character < ' ' && !'\t\n\r'.includes(character),
-  );
-  return (
-    text.startsWith('%PDF') ||
-    controlCount > characters.length * MAX_CONTROL_CHARACTER_RATIO
-  );
+  const nulCount = countOccurrences(text.slice(0, SAMPLE_LENGTH), '\0');
+  return text.startsWith('%PDF') || nulCount > MAX_NUL_COUNT;
 }
 
 /**

@@ -17,7 +17,7 @@ export interface CsvDialect {
   newline: '\n' | '\r';
 }
 
-function countOccurrences(text: string, character: string): number {
+export function countOccurrences(text: string, character: string): number {
   return text.split(character).length - 1;
 }
 

@@ -1,6 +1,7 @@
 /** Finds the table of transactions, and its header, among the records of a file. */
 import {isAmountLike} from './amountCells';
 import {isBalanceLabel} from './cellWords';
+import {countWhere, findMaximum} from './collections';
 import {isDateLike} from './dateCells';
 import {isHeadingOf, type HeadingKind} from './headerWords';
 import {
@@ -9,7 +10,6 @@ import {
   type ColumnMapping,
   type CsvRecord,
 } from './importModel';
-import {countWhere, findMaximum} from './collections';
 import {normalizeWords} from './words';
 
 const SAMPLE_RECORD_COUNT = 500;

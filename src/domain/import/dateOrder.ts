@@ -1,7 +1,7 @@
 /** Decides the order of day, month and year once for a whole file. */
 import {toEpochDay} from '../dates';
 import {buildDate, type DateParts} from './dateCells';
-import {DATE_ORDERS, type DateOrder} from './importModel';
+import type {DateOrder} from './importModel';
 
 interface DateSequence {
   order: DateOrder;
@@ -23,41 +23,44 @@ function isMonotonic({epochDays}: DateSequence): boolean {
   return steps.every(step => step >= 0) || steps.every(step => step <= 0);
 }
 
+function buildSequence(
+  dates: readonly DateParts[],
+  order: DateOrder,
+): DateSequence {
+  const isoDates = dates.flatMap(parts => buildDate(parts, order) ?? []);
+  return {order, epochDays: isoDates.map(toEpochDay)};
+}
+
 /**
- * Nearly every dd/mm/yy date is also a valid yy/mm/dd date. Year-first stays a
- * candidate only when it brings the dates closer together, and is the only one
+ * Nearly every dd/mm/yy date is also a valid yy/mm/dd date. Year-first is a
+ * candidate only when it brings the dates closer together, and the only one
  * when no other order sorts them.
  */
-function resolveYearPosition(sequences: DateSequence[]): DateSequence[] {
-  const yearFirst = sequences.find(({order}) => order === 'YMD');
-  const others = sequences.filter(sequence => sequence !== yearFirst);
+function listBestSequences(dates: readonly DateParts[]): DateSequence[] {
+  const yearFirst = buildSequence(dates, 'YMD');
+  const sequences = [buildSequence(dates, 'DMY'), buildSequence(dates, 'MDY')];
+  const maxCount = Math.max(
+    ...sequences.map(({epochDays}) => epochDays.length),
+  );
+  const yearLast = sequences.filter(
+    ({epochDays}) => epochDays.length === maxCount,
+  );
   if (
-    !yearFirst ||
-    others.some(other => getSpan(other) <= getSpan(yearFirst))
+    yearFirst.epochDays.length < maxCount ||
+    yearLast.some(sequence => getSpan(sequence) <= getSpan(yearFirst))
   ) {
-    return others;
+    return yearLast;
   }
-  return isMonotonic(yearFirst) && !others.some(isMonotonic)
+  return isMonotonic(yearFirst) && !yearLast.some(isMonotonic)
     ? [yearFirst]
-    : sequences;
+    : [...yearLast, yearFirst];
 }
 
 /** Returns the orders in which the most of `dates` exist. More than one means that the file is ambiguous. */
 export function listPossibleDateOrders(
   dates: readonly DateParts[],
 ): DateOrder[] {
-  const sequences = DATE_ORDERS.map(order => ({
-    order,
-    epochDays: dates
-      .flatMap(parts => buildDate(parts, order) ?? [])
-      .map(toEpochDay),
-  }));
-  const maxCount = Math.max(
-    ...sequences.map(({epochDays}) => epochDays.length),
-  );
-  const candidates = resolveYearPosition(
-    sequences.filter(({epochDays}) => epochDays.length === maxCount),
-  );
+  const candidates = listBestSequences(dates);
   // Orders that give the same dates, as for 05/05/2025, count as one.
   const keys = candidates.map(({epochDays}) => epochDays.join());
   return candidates

@@ -28,6 +28,7 @@ export type Sign = 1 | -1;
 export const COLUMN_ROLES = [
   'date',
   'description',
+  'payer',
   'amount',
   'debit',
   'credit',

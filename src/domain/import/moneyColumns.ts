@@ -7,15 +7,16 @@ import {parseBalanceCell} from './amountCells';
 import {listAmountLayouts, type AmountLayout} from './amountLayouts';
 import {compareBalances} from './balanceCheck';
 import {collectEvidence, createEvidence, resolveCellFormat} from './cellFormat';
+import {findStatus, isUnknownMarkerPair} from './cellWords';
+import {findMaximum} from './collections';
 import {filterByHeading, type ColumnProfile} from './columnProfiles';
 import type {CsvTable} from './csvTable';
 import {getCell, type Cells} from './importModel';
-import {findMaximum} from './collections';
 import {readSignedAmount} from './rowAmount';
 
 const TRIAL_ROW_COUNT = 40;
 
-/** Returns the number of balances that follow from the amounts, less the number that do not, in the better row order. */
+/** Returns the number of balances that follow from the amounts, less the number that do not. */
 function scoreLayout(
   rows: Cells[],
   layout: AmountLayout,
@@ -41,33 +42,36 @@ function scoreLayout(
   if (steps.every(step => step.signedAmountMinor === 0)) {
     return 0;
   }
-  return Math.max(
-    ...[steps, [...steps].reverse()].map(sequence => {
-      const {comparedCount, mismatches} = compareBalances(sequence, 1);
-      return comparedCount - 2 * mismatches.length;
-    }),
-  );
+  const {comparedCount, mismatches} = compareBalances(steps, 1);
+  return comparedCount - 2 * mismatches.length;
 }
 
-/** Lists the readings of `layout` that only a balance can prove: a fee on top of the amount, and each meaning of two markers. */
+/**
+ * Adds the readings of `layout` that only a balance can prove: a fee on top of
+ * the amount, each meaning of two unknown markers, and amounts that are all debits.
+ */
 function listVariations(
   layout: AmountLayout,
   profiles: ColumnProfile[],
 ): AmountLayout[] {
   const {columns} = layout;
-  const markers = profiles.find(
-    ({index}) => index === columns.marker,
-  )?.distinctCells;
-  return [
-    layout,
-    ...filterByHeading(profiles, 'fee').map(({index}) => ({
-      ...layout,
-      columns: {...columns, fee: index},
-    })),
-    ...(markers?.length === 2
-      ? markers.map(debitMarker => ({...layout, debitMarker}))
-      : []),
-  ];
+  const findProfile = (columnIndex: number | undefined) =>
+    profiles.find(({index}) => index === columnIndex);
+  const markers = findProfile(columns.marker)?.distinctCells ?? [];
+  const variations = [layout];
+  for (const {index} of filterByHeading(profiles, 'fee')) {
+    variations.push({...layout, columns: {...columns, fee: index}});
+  }
+  if (isUnknownMarkerPair(markers)) {
+    variations.push(...markers.map(debitMarker => ({...layout, debitMarker})));
+  }
+  if (
+    markers.length === 0 &&
+    findProfile(columns.amount)?.negativeCount === 0
+  ) {
+    variations.push({...layout, columns: {debit: columns.amount}});
+  }
+  return variations;
 }
 
 export function detectMoneyColumns(
@@ -82,7 +86,10 @@ export function detectMoneyColumns(
     namedBalances.length > 0
       ? namedBalances
       : numberColumns.filter(({distinctCells}) => distinctCells.length > 1);
-  const trialRows = table.sampleRows.slice(0, TRIAL_ROW_COUNT);
+  const trialRows = table.sampleRows
+    .slice(0, TRIAL_ROW_COUNT)
+    .filter(cells => !cells.some(cell => findStatus(cell) === 'failed'));
+  const rowOrders = [trialRows, [...trialRows].reverse()];
 
   const trials = layouts
     .flatMap(layout => listVariations(layout, profiles))
@@ -94,7 +101,12 @@ export function detectMoneyColumns(
           columns: {...layout.columns, balance: index},
         })),
     )
-    .map(layout => ({layout, score: scoreLayout(trialRows, layout, currency)}));
+    .map(layout => ({
+      layout,
+      score: Math.max(
+        ...rowOrders.map(rows => scoreLayout(rows, layout, currency)),
+      ),
+    }));
   const bestTrial = findMaximum(trials, ({score}) => score);
   if (bestTrial && bestTrial.score > 0) {
     // With very few rows, opposite signs in the opposite row order may agree too.

@@ -1,16 +1,17 @@
 /** Sorts the records of a table into entries, errors and lines that are not transactions. */
 import {isBlankAmount} from './amountCells';
 import {hasSummaryWord, isBalanceLabel, isTotalLabel} from './cellWords';
+import {countWhere} from './collections';
 import {isTransactionLike, type CsvTable} from './csvTable';
 import {parseDateCell, splitDate} from './dateCells';
 import {
   getCell,
+  type CellError,
   type Cells,
   type CsvRecord,
   type ImportRow,
   type RowError,
 } from './importModel';
-import {countWhere} from './collections';
 import {readSignedAmount} from './rowAmount';
 import {readRow, type RowFormat} from './rowReader';
 import {countLetters} from './words';
@@ -80,10 +81,11 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
   function isIgnoredDatedRecord(
     cells: Cells,
     index: number,
-    errorCode?: RowError['code'],
+    row: ImportRow | CellError,
   ): boolean {
-    const description = getCell(cells, columns.description);
-    if (errorCode === 'missingAmount') {
+    const description =
+      'code' in row ? getCell(cells, columns.description) : row.sourceText;
+    if ('code' in row && row.code === 'missingAmount') {
       return (
         cells.some(isBalanceLabel) ||
         (!isOwnFormat &&
@@ -133,12 +135,11 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
   function classifyRecord(record: CsvRecord, index: number): void {
     const {cells, lineNumber} = record;
     const row = readRow(record, format);
-    const errorCode = 'code' in row ? row.code : undefined;
     const isDated =
-      !errorCode || splitDate(getCell(cells, columns.date)) !== undefined;
+      'fields' in row || splitDate(getCell(cells, columns.date)) !== undefined;
     if (
       isDated
-        ? isIgnoredDatedRecord(cells, index, errorCode)
+        ? isIgnoredDatedRecord(cells, index, row)
         : isIgnoredUndatedRecord(cells, index)
     ) {
       result.ignoredRecords.push(record);

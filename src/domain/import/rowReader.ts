@@ -92,7 +92,7 @@ export function readRow(
   if (typeof cleared !== 'boolean') {
     return cleared;
   }
-  const text = readRowText(cells, format);
+  const text = readRowText(cells, amount > 0, format);
   if (text.description === '' && format.isOwnFormat) {
     return {code: 'missingDescription', value: ''};
   }

@@ -4,10 +4,10 @@ import {MAX_LENGTH} from '../model';
 import {exceedsLength, normalizeText, truncateText} from '../text';
 import {isAmountLike} from './amountCells';
 import type {CellFormat} from './cellFormat';
+import {findMaximum} from './collections';
 import {findColumnRole} from './columnMapping';
 import {isDateLike} from './dateCells';
 import {getCell, type Cells, type ColumnRole} from './importModel';
-import {findMaximum} from './collections';
 import {countLetters, unwrapNumberText} from './words';
 
 const MIN_FALLBACK_LETTER_COUNT = 3;
@@ -45,9 +45,15 @@ function readReference(cells: Cells, format: CellFormat): string {
         .trim();
 }
 
-export function readRowText(cells: Cells, format: CellFormat) {
+export function readRowText(
+  cells: Cells,
+  isDeposit: boolean,
+  format: CellFormat,
+) {
   const memoText = readTextCell(cells, 'memo', format);
-  let sourceText = readTextCell(cells, 'description', format);
+  // Where payer and payee have separate columns, the payee of a deposit is the user.
+  const payer = isDeposit ? readTextCell(cells, 'payer', format) : '';
+  let sourceText = payer || readTextCell(cells, 'description', format);
   if (sourceText === '' && !format.isOwnFormat) {
     sourceText = memoText || findUnusedText(cells, format);
   }

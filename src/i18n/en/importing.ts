@@ -56,8 +56,6 @@ export const importing = {
       title: 'How much is {{example}}?',
       message:
         'The mark in this file’s amounts could separate thousands or decimals.',
-      thousands: '{{value}}',
-      decimals: 'About {{value}}',
     },
     debitMarker: {
       title: 'Which one means money out?',
@@ -156,6 +154,7 @@ export const importing = {
   role: {
     date: 'Date',
     description: 'Description',
+    payer: 'Description of deposits',
     amount: 'Amount',
     debit: 'Payment (−)',
     credit: 'Deposit (+)',

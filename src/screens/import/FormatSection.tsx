@@ -10,6 +10,7 @@ import {
   DATE_ORDERS,
   DECIMAL_MARKS,
 } from '../../domain/import/importModel';
+import {describeDecimalMark} from '../../i18n/importMessages';
 import {ChoiceListRow} from './ChoiceListRow';
 import {ColumnsCard} from './ColumnsCard';
 import type {DraftProps} from './useImportDraft';
@@ -44,9 +45,7 @@ function FormatCard({draft, onChange}: DraftProps) {
         value={
           question?.kind === 'decimalMark' ? undefined : format.decimalMark
         }
-        getLabel={mark =>
-          t(`importing.decimalMark.${mark === '.' ? 'dot' : 'comma'}`)
-        }
+        getLabel={mark => describeDecimalMark(t, mark)}
         onChange={decimalMark => onChange({decimalMark})}
       />
       <ChoiceListRow

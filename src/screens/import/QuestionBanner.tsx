@@ -1,17 +1,15 @@
-import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Chip} from '../../components/Chip';
 import {WrapRow} from '../../components/layout/WrapRow';
+import {useFormatters} from '../../context/FormatProvider';
 import {formatDate} from '../../domain/dateFormatting';
-import type {ImportQuestion} from '../../domain/import/cellFormat';
+import {parseAmountCell} from '../../domain/import/amountCells';
+import type {CellFormat, ImportQuestion} from '../../domain/import/cellFormat';
 import {parseDateCell} from '../../domain/import/dateCells';
-import {
-  DECIMAL_MARKS,
-  type ColumnMapping,
-} from '../../domain/import/importModel';
-import {describeQuestion} from '../../i18n/importMessages';
+import {DECIMAL_MARKS} from '../../domain/import/importModel';
+import {describeDecimalMark, describeQuestion} from '../../i18n/importMessages';
 import type {PreviewChoices} from '../../services/import/csvPreview';
 import type {DraftProps} from './useImportDraft';
 
@@ -20,11 +18,12 @@ interface Answer {
   choices: PreviewChoices;
 }
 
-function listAnswers(
-  t: TFunction,
+function useAnswers(
   question: ImportQuestion,
-  columns: ColumnMapping,
+  {columns, currency}: CellFormat,
 ): Answer[] {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
   switch (question.kind) {
     case 'encoding':
       return [
@@ -50,14 +49,14 @@ function listAnswers(
       });
     case 'decimalMark':
       return DECIMAL_MARKS.map(decimalMark => {
-        const [integerText = '', fractionText] =
-          question.example.split(decimalMark);
-        const label = t(
-          `importing.question.decimalMark.${fractionText ? 'decimals' : 'thousands'}`,
-          {
-            value: integerText.replace(/\D/g, ''),
-          },
-        );
+        const amount = parseAmountCell(question.example, {
+          decimalMark,
+          currency,
+        });
+        const label =
+          'code' in amount
+            ? describeDecimalMark(t, decimalMark)
+            : formatMoney(amount.magnitudeMinor, currency.code);
         return {label, choices: {decimalMark}};
       });
     case 'debitMarker':
@@ -80,17 +79,16 @@ export function QuestionBanner({
   onChange,
 }: DraftProps & {question: ImportQuestion}) {
   const {t} = useTranslation();
+  const answers = useAnswers(question, draft.preview.format);
   return (
     <Banner
       tone="warning"
       icon="help-circle-outline"
       {...describeQuestion(t, question)}>
       <WrapRow style={styles.answers}>
-        {listAnswers(t, question, draft.preview.format.columns).map(
-          ({label, choices}, index) => (
-            <Chip key={index} label={label} onPress={() => onChange(choices)} />
-          ),
-        )}
+        {answers.map(({label, choices}, index) => (
+          <Chip key={index} label={label} onPress={() => onChange(choices)} />
+        ))}
       </WrapRow>
     </Banner>
   );

@@ -31,6 +31,9 @@ export function RowGroup<Row extends {lineNumber: number}>({
     return null;
   }
   const heading = t('importing.group.heading', {title, count: rows.length});
+  // A button for one more row would take that row's space.
+  const hasMore = rows.length > INLINE_ROW_COUNT + 1;
+  const inlineRows = hasMore ? rows.slice(0, INLINE_ROW_COUNT) : rows;
   const closeDialog = () => setIsOpen(false);
 
   return (
@@ -41,14 +44,14 @@ export function RowGroup<Row extends {lineNumber: number}>({
             {hint}
           </Text>
         )}
-        {rows.slice(0, INLINE_ROW_COUNT).map((row, index) => (
+        {inlineRows.map((row, index) => (
           <View
             key={row.lineNumber}
             style={(index > 0 || hint !== undefined) && styles.divided}>
             {renderRow(row)}
           </View>
         ))}
-        {rows.length > INLINE_ROW_COUNT && (
+        {hasMore && (
           <View style={styles.divided}>
             <Button
               variant="text"
