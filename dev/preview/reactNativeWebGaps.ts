@@ -63,10 +63,22 @@ function suppressClickAfterDrag() {
   );
 }
 
-export function fillReactNativeWebGaps(): void {
+/** The bottom sheet asks for the focused input, and for each input's native node. */
+function supportSheetInputs() {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });
+  for (const {prototype} of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode() {
+        return this;
+      },
+    });
+  }
+}
+
+export function fillReactNativeWebGaps(): void {
+  supportSheetInputs();
   emulateBackButton();
   pinClippedViews();
   suppressClickAfterDrag();

@@ -6,8 +6,10 @@ export async function findAccessibilityViolations(page) {
   const {violations} = await page.evaluate(() =>
     window.axe.run('#root', {
       runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-      // These concern a browser's Tab order, which react-native-web creates and the phone does not have.
       rules: {
+        // Experimental, and contrary to a row that reads as one sentence.
+        'label-content-name-mismatch': {enabled: false},
+        // These two concern the browser's Tab order, which only the preview has.
         'aria-hidden-focus': {enabled: false},
         'scrollable-region-focusable': {enabled: false},
       },

@@ -6,15 +6,13 @@ import {
   slideSpan,
 } from '../../src/screens/ledger/grid/rowSpan';
 
-const positions = fc
-  .integer({min: 1, max: 6000})
-  .chain(rowCount =>
-    fc.record({
-      rowCount: fc.constant(rowCount),
-      fromIndex: fc.nat(rowCount - 1),
-      toIndex: fc.nat(rowCount - 1),
-    }),
-  );
+const positions = fc.integer({min: 1, max: 6000}).chain(rowCount =>
+  fc.record({
+    rowCount: fc.constant(rowCount),
+    fromIndex: fc.nat(rowCount - 1),
+    toIndex: fc.nat(rowCount - 1),
+  }),
+);
 
 test('a short ledger is one span', () => {
   expect(listSpanIndexes(createSpanAround(2, 3), 3)).toEqual([0, 1, 2]);

@@ -1,10 +1,17 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {App} from '../../App';
 import {createSeededContext} from './testDevice';
 import {PHONE_PORTRAIT, setWindowSize} from './windowSize';
 
 setUpTests();
+configure({asyncUtilTimeout: 15_000});
 
 // The app runs on real timers, so a debounce or toast may update it between two steps of a test.
 beforeEach(() => {

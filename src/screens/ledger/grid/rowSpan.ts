@@ -52,7 +52,9 @@ export function slideSpan(
   rowCount: number,
 ): RowSpan {
   const nextSpan = createSpanAround(rowIndex, rowCount);
-  const hasSameRowCount =
-    countSpanRows(nextSpan, rowCount) === countSpanRows(span, rowCount);
-  return hasSameRowCount ? {...nextSpan, start: nextSpan.start + 1} : nextSpan;
+  if (countSpanRows(nextSpan, rowCount) !== countSpanRows(span, rowCount)) {
+    return nextSpan;
+  }
+  const {start, end} = nextSpan;
+  return start === 0 ? {start, end: end - 1} : {start: start + 1, end};
 }

@@ -92,7 +92,6 @@ export function EntryCardList({
 const useStyles = createStyles(colors => ({
   card: {flexShrink: 1},
   header: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
@@ -100,6 +99,6 @@ const useStyles = createStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  monthButton: {flex: 1, paddingLeft: 12},
+  monthButton: {flex: 1, minHeight: MIN_TOUCH_SIZE, paddingLeft: 12},
   balanceHeading: {textAlign: 'right'},
 }));
