@@ -71,18 +71,22 @@ export function createSearchQueries(
         index,
         ...[after, through].flatMap(key => [key.date, key.seq, key.createdAt]),
       ]);
-      return driver.execute<IntervalSum>(
+      // A join with GROUP BY would sort every entry. A subquery does not, but it returns one value.
+      const sums = await driver.execute<{json: string}>(
         `WITH intervals (
           interval_index, after_date, after_seq, after_created_at,
           through_date, through_seq, through_created_at
         ) AS (VALUES ${rows.map(row => buildPlaceholders(row.length)).join(', ')})
-        SELECT count(date) AS entryCount, coalesce(sum(${SIGNED_AMOUNT}), 0) AS netMinor
-        FROM intervals LEFT JOIN entries ON ledger_id = ?
-          AND (${ORDER_COLUMNS}) > (after_date, after_seq, after_created_at)
-          AND (${ORDER_COLUMNS}) <= (through_date, through_seq, through_created_at)
-        GROUP BY interval_index ORDER BY interval_index`,
+        SELECT (
+          SELECT json_object('entryCount', count(*), 'netMinor', coalesce(sum(${SIGNED_AMOUNT}), 0))
+          FROM entries WHERE ledger_id = ?
+            AND (${ORDER_COLUMNS}) > (after_date, after_seq, after_created_at)
+            AND (${ORDER_COLUMNS}) <= (through_date, through_seq, through_created_at)
+        ) AS json
+        FROM intervals ORDER BY interval_index`,
         [...rows.flat(), ledgerId],
       );
+      return sums.map(({json}): IntervalSum => JSON.parse(json));
     },
   };
 }
