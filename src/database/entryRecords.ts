@@ -4,10 +4,8 @@ import {getKeyBeforeDate} from '../domain/entryFields';
 import type {EntryRecords} from '../ports/ledgerRepository';
 import type {SqlDriver} from '../ports/sqlDriver';
 import {ORDER_COLUMNS, selectEntries, toEntryColumnValues} from './entrySql';
-import {
-  selectMonthSummaries,
-  type MonthSummaryCache,
-} from './monthSummaryCache';
+import type {MonthSummaryCache} from './monthSummaryCache';
+import {selectMonthSummaries} from './monthSummarySql';
 import {insertRows, updateRow} from './sqlStatements';
 
 const NO_LIMIT = -1;

@@ -40,9 +40,9 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       created_at TEXT NOT NULL,
       updated_at TEXT NOT NULL
     ) STRICT`,
-    // Covers every sum, so that balances never read the table itself.
+    // Covers every sum and the text search, so that neither reads the table itself.
     `CREATE INDEX entries_in_ledger_order
-      ON entries (ledger_id, date, seq, created_at, type, amount_minor, cleared)`,
+      ON entries (ledger_id, date, seq, created_at, type, amount_minor, cleared, search_text)`,
     `CREATE TABLE settings (
       id INTEGER PRIMARY KEY CHECK (id = 1),
       default_currency TEXT NOT NULL,

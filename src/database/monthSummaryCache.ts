@@ -20,7 +20,8 @@ import {
 import type {Entry} from '../domain/model';
 import type {SearchCriteria} from '../ports/searchQueries';
 import type {SqlDriver} from '../ports/sqlDriver';
-import {buildMatchCondition, SIGNED_AMOUNT} from './entrySql';
+import {buildMatchCondition} from './entrySql';
+import {selectMonthSummaries} from './monthSummarySql';
 
 /** The unfiltered summaries and those of the latest filters. */
 const MAX_CACHE_ITEMS_PER_LEDGER = 4;
@@ -42,28 +43,6 @@ interface CacheItem {
   conditionKey: string;
   summaries: readonly MonthSummary[];
   staleMonths: Set<IsoMonth>;
-}
-
-export function selectMonthSummaries(
-  driver: SqlDriver,
-  criteria: SearchCriteria,
-): Promise<MonthSummary[]> {
-  const condition = buildMatchCondition(criteria);
-  // Grouping by date follows the index; only the day rows are then sorted into months.
-  return driver.execute<MonthSummary>(
-    `SELECT substr(date, 1, 7) AS month, sum(entry_count) AS entryCount,
-      sum(deposits) AS depositsMinor, sum(amounts - deposits) AS paymentsMinor,
-      sum(cleared_net) AS clearedNetMinor, max(largest_amount) AS largestAmountMinor
-    FROM (
-      SELECT date, count(*) AS entry_count, sum(amount_minor) AS amounts,
-        sum(iif(type = 'deposit', amount_minor, 0)) AS deposits,
-        sum(iif(cleared, ${SIGNED_AMOUNT}, 0)) AS cleared_net,
-        max(amount_minor) AS largest_amount
-      FROM entries WHERE ${condition.sql} GROUP BY date
-    )
-    GROUP BY month ORDER BY month`,
-    condition.parameters,
-  );
 }
 
 async function refreshStaleMonths(

@@ -1,10 +1,15 @@
+import {sumTotals} from '../domain/balances';
 import {
   ALL_DATES,
   getMonth,
   getMonthRange,
   intersectRanges,
 } from '../domain/dates';
-import {countRowsInMonth} from '../domain/monthIndex';
+import {
+  countRowsBeforeMonth,
+  countRowsInMonth,
+  findMonthOffset,
+} from '../domain/monthIndex';
 import type {IntervalSum, SearchQueries} from '../ports/searchQueries';
 import type {SqlDriver} from '../ports/sqlDriver';
 import {
@@ -14,7 +19,7 @@ import {
   SIGNED_AMOUNT,
 } from './entrySql';
 import type {MonthSummaryCache} from './monthSummaryCache';
-import {buildPlaceholders} from './sqlStatements';
+import {buildPlaceholders, selectJsonObjects} from './sqlStatements';
 
 export function createSearchQueries(
   driver: SqlDriver,
@@ -23,8 +28,20 @@ export function createSearchQueries(
   return {
     listMatchSummaries: summaryCache.getSummaries,
 
-    async listMatches(criteria, {endMonth, endOffset, limit}) {
-      const {endDate} = getMonthRange(endMonth);
+    // Reads backwards, so that the newest rows need no offset however large their month is.
+    async listMatches(criteria, {startMonth, offset, limit}) {
+      const summaries = await summaryCache.getSummaries(criteria);
+      const startIndex = countRowsBeforeMonth(summaries, startMonth) + offset;
+      const rowCount = Math.min(
+        limit,
+        sumTotals(summaries).entryCount - startIndex,
+      );
+      const end = findMonthOffset(summaries, startIndex + rowCount - 1);
+      if (!end || rowCount <= 0) {
+        return [];
+      }
+      const endOffset = countRowsInMonth(summaries, end.month) - end.offset - 1;
+      const {endDate} = getMonthRange(end.month);
       const condition = buildMatchCondition({
         ...criteria,
         range: intersectRanges({...ALL_DATES, endDate}, criteria.range),
@@ -33,7 +50,7 @@ export function createSearchQueries(
         driver,
         `WHERE ${condition.sql}
         ORDER BY date DESC, seq DESC, created_at DESC LIMIT ? OFFSET ?`,
-        [...condition.parameters, limit, endOffset],
+        [...condition.parameters, rowCount, endOffset],
       );
       return entries.reverse();
     },
@@ -71,8 +88,8 @@ export function createSearchQueries(
         index,
         ...[after, through].flatMap(key => [key.date, key.seq, key.createdAt]),
       ]);
-      // A join with GROUP BY would sort every entry. A subquery does not, but it returns one value.
-      const sums = await driver.execute<{json: string}>(
+      return selectJsonObjects<IntervalSum>(
+        driver,
         `WITH intervals (
           interval_index, after_date, after_seq, after_created_at,
           through_date, through_seq, through_created_at
@@ -86,7 +103,6 @@ export function createSearchQueries(
         FROM intervals ORDER BY interval_index`,
         [...rows.flat(), ledgerId],
       );
-      return sums.map(({json}): IntervalSum => JSON.parse(json));
     },
   };
 }

@@ -43,3 +43,19 @@ export async function updateRow(
     [...Object.values(values), id],
   );
 }
+
+/**
+ * Parses the `json` column of each row, skipping NULL. A correlated subquery
+ * sums an index range without the sort that GROUP BY needs, but it yields one
+ * value, so several sums travel as one JSON object.
+ */
+export async function selectJsonObjects<Row>(
+  driver: SqlDriver,
+  sql: string,
+  parameters: readonly SqlValue[],
+): Promise<Row[]> {
+  const rows = await driver.execute<{json: string | null}>(sql, parameters);
+  return rows.flatMap(({json}): Row[] =>
+    json === null ? [] : [JSON.parse(json)],
+  );
+}

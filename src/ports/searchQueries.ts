@@ -26,10 +26,10 @@ export interface SearchQueries {
   listMatchSummaries(
     criteria: SearchCriteria,
   ): Promise<readonly MonthSummary[]>;
-  /** Lists in ledger order the `limit` matches that precede the last `endOffset` matches of `endMonth`. */
+  /** Lists matches in ledger order, skipping `offset` matches from the start of `startMonth`. */
   listMatches(
     criteria: SearchCriteria,
-    page: {endMonth: IsoMonth; endOffset: number; limit: number},
+    page: {startMonth: IsoMonth; offset: number; limit: number},
   ): Promise<Entry[]>;
   /** Returns the index of `entry` among the matches of its month, or undefined when it does not match. */
   findIndexInMonth(

@@ -14,11 +14,7 @@ import {
   type EntryFilter,
 } from '../domain/entryFilter';
 import type {Ledger} from '../domain/model';
-import {
-  countRowsBeforeMonth,
-  countRowsInMonth,
-  findMonthOffset,
-} from '../domain/monthIndex';
+import {countRowsBeforeMonth, findMonthOffset} from '../domain/monthIndex';
 import type {SearchCriteria} from '../ports/searchQueries';
 import type {StorageSession} from '../ports/storage';
 import {getEntry, getLedger} from './recordReads';
@@ -77,11 +73,11 @@ export async function getRowWindow(
       matchTotals.entryCount - limit,
     ),
   );
-  const end = findMonthOffset(matchMonths, startIndex + limit - 1);
-  const entries = end
+  const start = findMonthOffset(matchMonths, startIndex);
+  const entries = start
     ? await session.searchQueries.listMatches(criteria, {
-        endMonth: end.month,
-        endOffset: countRowsInMonth(matchMonths, end.month) - end.offset - 1,
+        startMonth: start.month,
+        offset: start.offset,
         limit,
       })
     : [];

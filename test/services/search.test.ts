@@ -117,3 +117,23 @@ test('findRowIndex is undefined for a row that the filter hides', async () => {
     await findRowIndex(context, entries[4].id, {text: 'müller'}),
   ).toBeUndefined();
 });
+
+test.each([
+  ['2027-02', 1, ['Rent', 'Invx7']],
+  ['2027-03', 1, ['ATM']],
+  ['2027-03', 2, []],
+])(
+  'listMatches of two rows from %s at offset %i gives %j',
+  async (startMonth, offset, expectedDescriptions) => {
+    const matches = await context.storage.runRead(({searchQueries}) =>
+      searchQueries.listMatches(
+        {ledgerId: ledger.id},
+        {startMonth, offset, limit: 2},
+      ),
+    );
+
+    expect(matches.map(({description}) => description)).toEqual(
+      expectedDescriptions,
+    );
+  },
+);
