@@ -3,7 +3,7 @@ import {
   getNetAmount,
   type EntryTotals,
 } from '../domain/balances';
-import type {IsoDate} from '../domain/dates';
+import type {IsoDate, IsoMonth} from '../domain/dates';
 import type {EntryFilter} from '../domain/entryFilter';
 import type {Ledger} from '../domain/model';
 import {
@@ -68,11 +68,20 @@ export function readLedgerView(
   });
 }
 
-export function readLedger(
+export interface LedgerOutline extends Ledger {
+  /** The months that have entries, oldest first. */
+  months: IsoMonth[];
+}
+
+export function readLedgerOutline(
   context: ServiceContext,
   ledgerId: string,
-): Promise<Ledger> {
-  return context.storage.runRead(({repository}) =>
-    getLedger(repository, ledgerId),
-  );
+): Promise<LedgerOutline> {
+  return context.storage.runRead(async ({repository}) => {
+    const summaries = await repository.listMonthSummaries(ledgerId);
+    return {
+      ...(await getLedger(repository, ledgerId)),
+      months: summaries.map(({month}) => month),
+    };
+  });
 }

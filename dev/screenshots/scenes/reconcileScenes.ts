@@ -8,7 +8,7 @@ import {
 } from '../scene';
 
 /** Opens Reconcile for the active ledger and enters the statement's balance. */
-function enterStatement(balance: string) {
+export function enterStatement(balance: string) {
   return async (page: Page) => {
     await pressButton(page, 'Reconcile');
     const input = page.getByRole('textbox', {name: 'Statement balance'});
