@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Figure} from '../../components/Figure';
 import {useLayout} from '../../components/layout/useLayout';
+import {WrapRow} from '../../components/layout/WrapRow';
+import {MoneyText} from '../../components/MoneyText';
 import {Text} from '../../components/Text';
 import {useFormatters} from '../../context/FormatProvider';
 import type {Reconciliation} from '../../services/reconcile';
@@ -29,7 +31,7 @@ export function DifferenceFigures({
   isProminent,
 }: DifferenceFiguresProps) {
   const {t} = useTranslation();
-  const {fontScale} = useLayout();
+  const {fontScale, isLargeText} = useLayout();
   const {formatMoney} = useFormatters();
   const columnStyle = {minWidth: Math.floor((width - COLUMN_GAP) / 2)};
 
@@ -46,15 +48,28 @@ export function DifferenceFigures({
 
   return (
     <View style={[styles.figures, {width}]}>
-      <View style={columnStyle}>
-        <Figure
-          label={t('reconcile.cleared')}
-          amountMinor={clearedBalanceMinor}
-          currency={currency}
-          size={findSize(clearedBalanceMinor)}
-          style={amountStyle}
-        />
-      </View>
+      {isLargeText && !isProminent ? (
+        <WrapRow accessible style={{width}}>
+          <Text size="small" color="secondaryText">
+            {t('reconcile.cleared')}
+          </Text>
+          <MoneyText
+            amountMinor={clearedBalanceMinor}
+            currency={currency}
+            size="small"
+          />
+        </WrapRow>
+      ) : (
+        <View style={columnStyle}>
+          <Figure
+            label={t('reconcile.cleared')}
+            amountMinor={clearedBalanceMinor}
+            currency={currency}
+            size={findSize(clearedBalanceMinor)}
+            style={amountStyle}
+          />
+        </View>
+      )}
       <View
         role="status"
         aria-label={t('reconcile.difference')}

@@ -28,7 +28,7 @@ const MIN_HEIGHT_FOR_INLINE_FIELDS = 780;
 const SIDE_PANEL_SHARE = 0.44;
 
 function useReconcileLayout() {
-  const {width, height, fontScale, isShort} = useLayout();
+  const {width, height, fontScale, isShort, isLargeText} = useLayout();
   const contentWidth = width - 2 * SCREEN_PADDING;
   const panelWidth = isShort
     ? Math.round(contentWidth * SIDE_PANEL_SHARE)
@@ -36,6 +36,7 @@ function useReconcileLayout() {
   return {
     hasInlineFields: height >= MIN_HEIGHT_FOR_INLINE_FIELDS * fontScale,
     hasSidePanel: isShort,
+    hasBottomBar: !isShort && !isLargeText,
     panelWidth,
     rowsWidth: isShort ? contentWidth - panelWidth - SCREEN_PADDING : undefined,
   };
@@ -50,10 +51,10 @@ export function ReconcileView({
 }) {
   const {currency} = ledger;
   const {t} = useTranslation();
-  const {hasInlineFields, hasSidePanel, panelWidth, rowsWidth} =
+  const {hasInlineFields, hasSidePanel, hasBottomBar, panelWidth, rowsWidth} =
     useReconcileLayout();
   const gap = hasInlineFields ? SCREEN_PADDING : 8;
-  const padding = useSafePadding(SCREEN_PADDING, gap, hasSidePanel);
+  const padding = useSafePadding(SCREEN_PADDING, gap, !hasBottomBar);
   const {form, statement} = useStatementForm(currency);
   const {reconciliationState, filter} = useReconciliation(ledger.id, statement);
   const {commands, savedRow, overlays} = useEntryCommands(
@@ -114,7 +115,7 @@ export function ReconcileView({
           commands={commands}
           onAddEntry={handleAddEntry}
         />
-        {hasSidePanel && closeButton}
+        {!hasBottomBar && closeButton}
       </ScrollView>
     );
   }
@@ -155,7 +156,7 @@ export function ReconcileView({
         <ReadFallback state={reconciliationState} />
       )}
       <HiddenWhileTyping>
-        {!hasSidePanel && <BottomBar>{closeButton}</BottomBar>}
+        {hasBottomBar && <BottomBar>{closeButton}</BottomBar>}
       </HiddenWhileTyping>
       {isSheetOpen && !hasInlineFields && (
         <StatementSheet

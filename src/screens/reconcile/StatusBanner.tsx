@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {useLayout} from '../../components/layout/useLayout';
 import {Text} from '../../components/Text';
@@ -42,6 +43,11 @@ export function StatusBanner({
   const {isLargeText} = useLayout();
   const {background, foreground, icon} = TONES[tone];
 
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View
       style={[
@@ -52,11 +58,7 @@ export function StatusBanner({
       {!isLargeText && (
         <Icon name={icon} size={title ? 36 : 22} color={foreground} />
       )}
-      <View
-        accessible
-        role="alert"
-        aria-live="polite"
-        style={!isLargeText && styles.flexibleText}>
+      <View accessible style={!isLargeText && styles.flexibleText}>
         {title !== undefined && (
           <Text weight="bold" color={foreground}>
             {title}

@@ -64,7 +64,7 @@ export function StatementButton({
   const {isLargeText} = useLayout();
   const {formatMoney, formatShortDate} = useFormatters();
   const parts = [t('reconcile.statement'), formatShortDate(date)];
-  if (balanceMinor !== undefined && !isLargeText) {
+  if (balanceMinor !== undefined) {
     parts.push(formatMoney(balanceMinor, currency));
   }
   const label = parts.join(' · ');
@@ -80,7 +80,7 @@ export function StatementButton({
         weight="semibold"
         color="accent"
         style={styles.firstColumn}>
-        {label}
+        {isLargeText ? t('reconcile.statement') : label}
       </Text>
       <Icon name="pencil-outline" size={18} color="accent" />
     </Touchable>

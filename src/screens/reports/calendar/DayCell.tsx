@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLayout} from '../../../components/layout/useLayout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormatters} from '../../../context/FormatProvider';
@@ -34,6 +35,7 @@ export const DayCell = memo(function DayCell({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatMoney} = useFormatters();
+  const {isLargeText} = useLayout();
   const isToday = date === useToday();
   const dateText = formatDate(date, 'dddd, MMMM D');
   const label =
@@ -53,6 +55,7 @@ export const DayCell = memo(function DayCell({
       style={[styles.cell, isSelected && styles.selected, {minHeight}]}>
       <Text
         isTabular
+        size={isLargeText ? 'small' : 'body'}
         weight={isSelected || isToday ? 'bold' : 'regular'}
         color={isToday ? 'accent' : 'text'}>
         {Number(date.slice(8))}

@@ -21,6 +21,7 @@ const CELL_HEIGHT = {short: MIN_TOUCH_SIZE, regular: 52, tablet: 76};
 /** The card's padding and border on both sides. */
 const GRID_INSET = 6;
 const MIN_CARD_WIDTH = COLUMN_COUNT * MIN_TOUCH_SIZE + GRID_INSET;
+const MIN_TEXT_GAP = 4;
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface MonthCardProps extends Pick<PeriodProps, 'onPeriodChange'> {
@@ -56,7 +57,8 @@ export function MonthCard({
           formatChange(getBalanceChange(day), candidate),
           'caption',
           fontScale,
-        ) < cellWidth,
+        ) <=
+        cellWidth - MIN_TEXT_GAP * fontScale,
     ),
   );
   // Where no precision fits, only the sign is shown.

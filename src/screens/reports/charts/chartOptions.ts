@@ -137,7 +137,6 @@ export function buildStepLineOption(
   const line = {
     type: 'line',
     step: 'end',
-    clip: false,
     // A single value has no line to draw.
     symbol: amountsMinor.length === 1 ? 'circle' : 'none',
     color,

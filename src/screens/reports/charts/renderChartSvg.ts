@@ -13,11 +13,12 @@ registerExtension(installSvgRenderer);
  * Reduces ECharts' markup to what react-native-svg draws on a phone. It has no
  * style sheets and no `dominant-baseline`, and on Android it throws for
  * `pointer-events="visible"`. It also leaves entities undecoded, so labels must
- * not hold text that users typed.
+ * not hold text that users typed. Groups and definitions serve only the clip
+ * paths of the line animation, which is off.
  */
 function adaptToNativeSvg(svg: string): string {
   return svg
-    .replace(/<style[\s\S]*<\/style>/, '')
+    .replace(/<(style|defs)[\s\S]*?<\/\1>|<\/?g\b[^>]*>/g, '')
     .replace(/ (class|pointer-events|ecmeta_\w+)="[^"]*"/g, '')
     .replaceAll('dominant-baseline="central"', 'dy="0.36em"');
 }

@@ -15,6 +15,7 @@ import {useAmountSize} from '../useAmountSize';
 import type {OverviewCardProps} from './OverviewCard';
 
 const CHEVRON_SIZE = 20;
+const FIGURE_COUNT = 3;
 
 export function CashFlowCard({
   overview: {cashFlow},
@@ -25,12 +26,18 @@ export function CashFlowCard({
   const {inMinor, outMinor, transferCount, transferNetMinor} = cashFlow;
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isWide, isShort, isLargeText} = useLayout();
+  const {isWide, isShort} = useLayout();
   const findAmountSize = useAmountSize(currency, width - CHEVRON_SIZE);
-  const figureSize = findAmountSize(
+  const findColumnSize = useAmountSize(currency, width / FIGURE_COUNT - 4);
+  const columnSize = findColumnSize(
     [inMinor, outMinor],
-    isWide && !isShort && !isLargeText ? 'display' : 'body',
+    isWide && !isShort ? 'display' : 'body',
   );
+  // Figures that are too long for one row wrap instead of shrinking further.
+  const figureSize =
+    columnSize === 'caption'
+      ? findAmountSize([inMinor, outMinor], 'body')
+      : columnSize;
   const figures = [
     {label: t('reports.money.in'), amountMinor: inMinor},
     {label: t('reports.money.out'), amountMinor: negateAmount(outMinor)},

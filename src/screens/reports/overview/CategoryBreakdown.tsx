@@ -21,9 +21,9 @@ import {useRoundedMoney} from '../useRoundedMoney';
 import {CategoryRow, type CategorySlice} from './CategoryRow';
 import type {OverviewCardProps} from './OverviewCard';
 
-const INITIAL_NAMED_COUNT = {oneColumn: 4, twoColumns: 6};
+const INITIAL_NAMED_COUNT = {oneColumn: 4, twoColumns: 7};
 const EXPANSION_COUNT = 25;
-const DONUT_SIZE = {min: 112, max: 180};
+const DONUT_SIZE = {min: 112, max: 180, largeTextMax: 232};
 const DONUT_GAP = 16;
 /** For a row's swatch, chevron and the start of its name, at the default text size. */
 const MIN_NAME_WIDTH = 124;
@@ -74,7 +74,7 @@ export function CategoryBreakdown({
 }: CategoryCardProps & {direction: Direction}) {
   const {t} = useTranslation();
   const colors = useColors();
-  const {fontScale} = useLayout();
+  const {fontScale, isShort, isLargeText} = useLayout();
   const {hasTwoColumns} = useReportLayout();
   const {formatMoney} = useFormatters();
   const {formatCompactAmount} = useRoundedMoney(currency);
@@ -98,10 +98,13 @@ export function CategoryBreakdown({
     MIN_NAME_WIDTH * fontScale +
     estimateTextWidth(totalText, 'small', fontScale);
   const spareWidth = width - minRowWidth - DONUT_GAP;
-  const isSideBySide = !hasTwoColumns && spareWidth >= DONUT_SIZE.min;
-  const donutSize = isSideBySide
-    ? Math.min(spareWidth, DONUT_SIZE.max)
-    : DONUT_SIZE.max;
+  // On a tablet the card is as tall as the two beside it, which leaves room above the list.
+  const isSideBySide =
+    (isShort || !hasTwoColumns) && spareWidth >= DONUT_SIZE.min * fontScale;
+  const donutSize = Math.min(
+    isSideBySide ? spareWidth : width,
+    isLargeText ? DONUT_SIZE.largeTextMax : DONUT_SIZE.max,
+  );
 
   function formatShare({amountMinor}: CategorySlice) {
     const percent = Math.round((100 * amountMinor) / totalMinor);

@@ -22,7 +22,7 @@ export function OverviewCard({
   return (
     <Card style={styles.card}>
       <WrapRow style={styles.header}>
-        <Text role="heading" weight="semibold">
+        <Text role="heading" weight="semibold" style={styles.title}>
           {title}
         </Text>
         {controls}
@@ -34,6 +34,7 @@ export function OverviewCard({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 4, paddingTop: 4, paddingBottom: 12},
+  title: {flex: 1, minWidth: '40%'},
   header: {
     minHeight: MIN_TOUCH_SIZE,
     alignContent: 'center',
