@@ -26,7 +26,7 @@ export const EXPORT_SCENES = [
     ...OPEN_SHEET,
     chooseOption('CSV'),
     chooseOption('All ledgers'),
-    waitForText(/no memo column/),
+    waitForText(/leaves out your memos/),
   ),
   defineScene(
     'export-empty',
@@ -34,7 +34,7 @@ export const EXPORT_SCENES = [
     page => openFile(page, 'Home'),
     'Export',
     chooseOption('Last year'),
-    waitForText(/no entries for these dates/),
+    waitForText(/No entries for these dates/),
   ),
   defineScene(
     'export-extreme',

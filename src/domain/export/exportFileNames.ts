@@ -11,7 +11,7 @@ const MAX_LEDGER_PART_BYTES = 80;
 const UNSAFE_CHARACTERS =
   /[\\/:*?"<>|%#\s\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
-const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *\./i;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *(\.|$)/i;
 
 const encoder = new TextEncoder();
 
@@ -31,7 +31,7 @@ function sanitizePart(text: string, maxByteCount: number): string {
   return (
     truncateToBytes(safeText, maxByteCount)
       .replace(OUTER_DOTS_AND_SPACES, '')
-      .replace(WINDOWS_DEVICE_NAME, '$1_') || '_'
+      .replace(WINDOWS_DEVICE_NAME, '_$&') || '_'
   );
 }
 

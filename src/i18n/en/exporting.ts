@@ -3,21 +3,18 @@ export const exporting = {
   format: {label: 'Format', pdf: 'PDF', csv: 'CSV'},
   scope: {label: 'Include', ledger: 'This ledger', file: 'All ledgers'},
   dates: 'Dates',
-  memoNote: 'A CSV has no memo column. Choose PDF to include your memos.',
+  memoNote: 'A CSV leaves out your memos. A PDF includes them.',
   summary: {
-    title: '{{name}}, {{dates}}',
+    name: '{{name}},',
     allDates: 'all dates',
-    ledgerDetail_zero: 'No entries · closing balance {{balance}}',
-    ledgerDetail_one: '{{count, integer}} entry · closing balance {{balance}}',
-    ledgerDetail_other:
-      '{{count, integer}} entries · closing balance {{balance}}',
+    ledgerDetail: '{{entries}} · closing balance',
     fileDetail: {
-      pdf: '{{entries}} · one PDF with a section for each ledger',
-      csv: '{{entries}} · one CSV file for each ledger',
+      pdf: '{{entries}} · in one PDF',
+      csv: '{{entries}} · one CSV for each ledger',
     },
     empty: {
-      pdf: 'There are no entries for these dates, so the PDF will show only the balance.',
-      csv: 'There are no entries for these dates, so the CSV will have only its column headings.',
+      pdf: 'No entries for these dates. The PDF will show only the balance.',
+      csv: 'No entries for these dates. The CSV will have only its column headings.',
     },
   },
   rowLimit: {

@@ -18,6 +18,8 @@ const LINE_HEIGHT_RATIO = 1.3;
 const PREFERRED_TEXT_WIDTH = 26;
 const MAX_REFERENCE_FRACTION = 0.25;
 const MAX_CATEGORY_FRACTION = 0.28;
+/** In em. In a column with no room to spare, a slightly wider font would wrap every check number. */
+const SPARE_WIDTH = 0.4;
 
 /** No date is wider than this one in any DateFormat. */
 const WIDEST_DATE = '2000-05-20';
@@ -122,11 +124,17 @@ function fitColumns(
   const textWidth = innerWidth / fontSize - unwrappedWidth;
   const reference = fitHeading(
     'reference',
-    Math.min(extents.referenceWidth, textWidth * MAX_REFERENCE_FRACTION),
+    Math.min(
+      extents.referenceWidth + SPARE_WIDTH,
+      textWidth * MAX_REFERENCE_FRACTION,
+    ),
   );
   const category = fitHeading(
     'category',
-    Math.min(extents.categoryWidth, textWidth * MAX_CATEGORY_FRACTION),
+    Math.min(
+      extents.categoryWidth + SPARE_WIDTH,
+      textWidth * MAX_CATEGORY_FRACTION,
+    ),
   );
   const description = textWidth - reference - category;
   const {payment, deposit, cleared, balance} = unwrappedWidths;

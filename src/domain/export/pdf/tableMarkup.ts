@@ -124,7 +124,7 @@ export function renderTable(
     const style =
       column === 'description'
         ? ''
-        : ` style="width: ${Math.round(columnWidths[column] * fontSize)}px"`;
+        : ` style="width: ${Math.ceil(columnWidths[column] * fontSize)}px"`;
     return `<th class="${column}"${style}>${escapeHtml(wording.columnHeadings[column])}</th>`;
   });
   return (

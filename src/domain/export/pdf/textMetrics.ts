@@ -12,7 +12,7 @@ const CHARACTER_CLASSES: readonly [pattern: RegExp, width: number][] = [
   [/[ \u00a0\u202fijlI.,:;'’|]/, 0.32],
   [/[ftr!()[\]/\\-]/, 0.42],
   [/[mw@%—…æœжмфшщыюљњωψ]/i, 1.05],
-  [/[\da-z$£¥€₹ß-öø-ÿά-ώа-џ]/, 0.63],
+  [/[\da-z$£¥€₹ß-öø-ÿά-ώа-џ]/, 0.64],
   // The rest of Latin, Greek and Cyrillic, and the en dash, quotes and minus sign.
   [/[!-ſΆ-ӿ–‘“”−]/, 0.8],
   // Hebrew, Arabic, Devanagari, Thai, Vietnamese, currency signs, and CJK.
