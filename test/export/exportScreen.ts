@@ -2,6 +2,9 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {pressButton, renderLedger, runAndSettle} from '../support/renderApp';
 import {QUARTER_LEDGER} from './exportSupport';
 
+/** An export yields to timers, which a loaded machine delays past the default timeout. */
+export const WAIT_OPTIONS = {timeout: 30_000};
+
 export async function openExportSheet(
   ledgerSeeds = [QUARTER_LEDGER],
   deviceOptions = {},
@@ -15,7 +18,7 @@ export async function waitForExport() {
   await waitFor(
     () =>
       expect(screen.queryByText('Preparing your export')).not.toBeOnTheScreen(),
-    {timeout: 30_000},
+    WAIT_OPTIONS,
   );
   await runAndSettle(() => undefined);
 }
@@ -24,4 +27,8 @@ export async function waitForExport() {
 export async function pressExportButton(name) {
   await pressButton(name);
   await waitForExport();
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', {name});
 }

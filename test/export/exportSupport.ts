@@ -77,3 +77,7 @@ export async function exportToText(seeded, request = {}) {
 export function listCsvRecords(csvText) {
   return csvText.split('\r\n').slice(1, -1);
 }
+
+export function buildEntries(entryCount, overrides = {}) {
+  return Array.from({length: entryCount}, () => buildEntry(overrides));
+}
