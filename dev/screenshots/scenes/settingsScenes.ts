@@ -40,6 +40,11 @@ function postponeOpeningDates(zipBytes: Uint8Array): Uint8Array {
   });
 }
 
+/** Adds Android's save dialog to the preview. */
+function reloadWithSaveDialog(page: Page) {
+  return page.goto(`${page.url()}&saveDialog`);
+}
+
 const waitForPreview = waitForText('Files to add');
 const waitForRefusal = waitForText('Choose another file');
 
@@ -50,6 +55,13 @@ export const SETTINGS_SCENES = [
     undefined,
     'Settings',
     waitForText('No files to back up yet'),
+  ),
+  defineScene(
+    'settings-save-dialog',
+    'studio',
+    reloadWithSaveDialog,
+    'Settings',
+    waitForText('3 files'),
   ),
   defineScene('settings-currency', 'studio', 'Settings', /^Default currency/),
   defineScene('settings-date-format', 'studio', 'Settings', /^Date format/),
@@ -101,5 +113,10 @@ export const SETTINGS_SCENES = [
     'corrupt',
     waitForText('Share the data file'),
   ),
-  defineScene('recovery-newer', 'newer', waitForText('Share the data file')),
+  defineScene(
+    'recovery-newer',
+    'newer',
+    reloadWithSaveDialog,
+    waitForText('Share the data file'),
+  ),
 ];

@@ -1,4 +1,4 @@
-import {sumTotals} from '../balances';
+import {summarizeEntry, sumTotals} from '../balances';
 import type {Entry} from '../model';
 import {validateEntry, validateLedgerTotal} from '../validation';
 import {InvalidBackupError} from './backupError';
@@ -35,11 +35,12 @@ export function createLedgerParser(
   ledger: ManifestLedger,
 ): LedgerParser {
   const ledgerName = ledger.name;
-  const totals = sumTotals([]);
+  let totals = sumTotals([]);
   let previousEntry: Entry | undefined;
 
-  function parseEntry(json: unknown): Entry {
-    const location = {fileName, ledgerName, rowNumber: totals.entryCount + 1};
+  function parseEntry(json: unknown, indexInChunk: number): Entry {
+    const rowNumber = totals.entryCount + indexInChunk + 1;
+    const location = {fileName, ledgerName, rowNumber};
     const entry = parseRecord(ENTRY_SCHEMAS[version], json, location);
     const {date, type, amountMinor, transferId} = entry;
 
@@ -57,9 +58,6 @@ export function createLedgerParser(
     }
 
     previousEntry = entry;
-    totals.entryCount += 1;
-    totals[type === 'deposit' ? 'depositsMinor' : 'paymentsMinor'] +=
-      amountMinor;
     return entry;
   }
 
@@ -69,7 +67,9 @@ export function createLedgerParser(
       if (!Array.isArray(json)) {
         throw new InvalidBackupError({code: 'malformedJson'}, ledgerLocation);
       }
-      return json.map(parseEntry);
+      const entries = json.map(parseEntry);
+      totals = sumTotals([totals, ...entries.map(summarizeEntry)]);
+      return entries;
     },
 
     assertComplete() {

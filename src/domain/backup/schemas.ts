@@ -71,7 +71,7 @@ const version1EntrySchema = z.strictObject({
   id: idSchema,
   ledgerId: z.string(),
   date: z.string(),
-  seq: z.int().positive(),
+  seq: z.int32().positive(),
   type: z.enum(ENTRY_TYPES),
   amountMinor: z.int(),
   reference: textSchema,
