@@ -87,7 +87,7 @@ export const backup = {
     },
   },
   damagedTitle: 'This backup is damaged',
-  row: 'Row {{rowNumber, integer}}',
+  row: 'Row\u00a0{{rowNumber, integer}}',
   invalidField,
   defect: {
     invalidField: 'A value is missing or isn’t valid.',
