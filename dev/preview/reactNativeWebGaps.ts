@@ -1,5 +1,5 @@
 /** Supplies the React Native APIs that the app and its libraries call and react-native-web lacks. */
-import {BackHandler, TextInput} from 'react-native';
+import {Appearance, BackHandler, TextInput} from 'react-native';
 
 const MAX_TAP_DISTANCE = 12;
 
@@ -78,6 +78,10 @@ function supportSheetInputs() {
 }
 
 export function fillReactNativeWebGaps(): void {
+  Appearance.setColorScheme = scheme => {
+    document.documentElement.style.colorScheme =
+      scheme === 'unspecified' ? 'light dark' : scheme;
+  };
   supportSheetInputs();
   emulateBackButton();
   pinClippedViews();

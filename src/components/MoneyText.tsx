@@ -31,7 +31,7 @@ export function useMoneyString({
   );
 }
 
-/** An amount on one line. Where the layout leaves too little room, it shrinks rather than being cut off. */
+/** An amount on one line. Its parent makes room by wrapping, or by choosing a size with `findFittingSize`. */
 export function MoneyText({
   amountMinor,
   currency,
@@ -42,7 +42,6 @@ export function MoneyText({
   return (
     <Text
       isTabular
-      adjustsFontSizeToFit
       numberOfLines={1}
       weight="semibold"
       color={getMoneyColor(amountMinor, kind)}

@@ -1,6 +1,6 @@
 import {ThemeProvider} from '@rneui/themed';
-import {useMemo, type PropsWithChildren} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {useEffect, useMemo, type PropsWithChildren} from 'react';
+import {Appearance, StatusBar, useColorScheme} from 'react-native';
 import {useAppSelector} from '../store/store';
 import {createAppTheme} from '../theme/theme';
 
@@ -9,6 +9,13 @@ export function AppThemeProvider({children}: PropsWithChildren) {
   const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mode = preference === 'system' ? systemMode : preference;
   const theme = useMemo(() => createAppTheme(mode), [mode]);
+
+  // Android's navigation bar, scroll indicators and system sheets follow the native scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference,
+    );
+  }, [preference]);
 
   return (
     <ThemeProvider theme={theme}>

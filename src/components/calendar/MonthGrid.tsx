@@ -5,6 +5,7 @@ import {useServiceContext} from '../../context/ServiceProvider';
 import {formatDate} from '../../domain/dateFormatting';
 import {addDays, type IsoDate, type IsoMonth} from '../../domain/dates';
 import {getFirstWeekday} from '../../domain/locale';
+import {useLayout} from '../layout/useLayout';
 import {Text} from '../Text';
 
 /** Any Sunday, from which the weekday names are formatted. */
@@ -25,8 +26,9 @@ function Day({date}: {date?: DateData}) {
 }
 
 function WeekdayHeader({firstDay}: {firstDay: number}) {
+  const {isLargeText} = useLayout();
   const names = Array.from({length: 7}, (_, index) =>
-    formatDate(addDays(SUNDAY, firstDay + index), 'ddd'),
+    formatDate(addDays(SUNDAY, firstDay + index), isLargeText ? 'dd' : 'ddd'),
   );
   return (
     <View aria-hidden style={styles.header}>
@@ -37,7 +39,6 @@ function WeekdayHeader({firstDay}: {firstDay: number}) {
           weight="medium"
           color="secondaryText"
           numberOfLines={1}
-          adjustsFontSizeToFit
           style={styles.weekday}>
           {name}
         </Text>

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView} from 'react-native';
 import {createStyles} from '../../theme/theme';
 import {useHasOverlay} from '../overlay/Overlay';
 import {AppBar, type AppBarProps} from './AppBar';
+import {useKeyboardOwner} from './useKeyboardOwner';
 
 /**
  * An app bar above content that stays clear of the keyboard. Children keep
@@ -13,12 +14,12 @@ export function Screen({
   ...appBarProps
 }: PropsWithChildren<AppBarProps>) {
   const styles = useStyles();
-  // While an overlay is open, the keyboard belongs to it.
   const hasOverlay = useHasOverlay();
+  const keyboardOwner = useKeyboardOwner();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!hasOverlay}
+      enabled={!hasOverlay && keyboardOwner !== 'overlay'}
       style={styles.screen}>
       <AppBar {...appBarProps} />
       {children}

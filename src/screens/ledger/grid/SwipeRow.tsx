@@ -114,7 +114,12 @@ export function SwipeRow({
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        // A closed row leaves rightward swipes to iOS's back gesture.
+        .activeOffsetX(
+          isSwiped
+            ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]
+            : -ACTIVATION_DISTANCE,
+        )
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => scheduleOnRN(setIsSwiped, true))
         .onChange(event =>
@@ -127,7 +132,7 @@ export function SwipeRow({
           offset.set(withTiming(isOpen ? OPEN_OFFSET : 0, TIMING));
           scheduleOnRN(setIsSwiped, isOpen);
         }),
-    [offset, setIsSwiped],
+    [isSwiped, offset, setIsSwiped],
   );
 
   return (

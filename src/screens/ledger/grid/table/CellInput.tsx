@@ -83,7 +83,6 @@ export function CellError({
         weight="medium"
         color="error"
         numberOfLines={2}
-        adjustsFontSizeToFit
         style={styles.errorText}>
         {edit.errorMessage}
       </Text>
