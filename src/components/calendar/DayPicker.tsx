@@ -12,6 +12,7 @@ import {
 import {MIN_TOUCH_SIZE, RADIUS} from '../../theme/metrics';
 import {createStyles} from '../../theme/theme';
 import {Icon} from '../Icon';
+import {useLayout} from '../layout/useLayout';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {MonthGrid} from './MonthGrid';
@@ -30,6 +31,7 @@ function DayButton({
   onPressDay,
 }: DayPickerProps & {date: IsoDate}) {
   const styles = useStyles();
+  const {isLargeText} = useLayout();
   const isToday = date === useToday();
   const isStart = date === selection?.startDate;
   const isEnd = date === selection?.endDate;
@@ -61,6 +63,7 @@ function DayButton({
         ]}>
         <Text
           isTabular
+          size={isLargeText ? 'caption' : 'body'}
           weight={isSelected ? 'semibold' : 'regular'}
           color={isStart || isEnd ? 'onPrimary' : 'text'}>
           {Number(date.slice(8))}

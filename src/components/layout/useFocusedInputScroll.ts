@@ -9,19 +9,16 @@ import {
 /** Room below the input for its hint, error or suggestions. */
 const MAX_BOTTOM_MARGIN = 56;
 
-/** Scrolls the focused input into view when the keyboard shrinks a scroll view. */
+/** Scrolls the focused input into view when the keyboard resizes a scroll view, and no further. */
 export function useFocusedInputScroll<
   Scroller extends Pick<ScrollView, 'scrollTo'>,
 >() {
   const scrollRef = useRef<Scroller>(null);
   const contentRef = useRef<View>(null);
-  const viewportHeightRef = useRef(0);
 
   function handleViewportLayout(event: LayoutChangeEvent) {
     const viewportHeight = event.nativeEvent.layout.height;
-    const hasShrunk = viewportHeight < viewportHeightRef.current;
-    viewportHeightRef.current = viewportHeight;
-    if (!hasShrunk || !contentRef.current) {
+    if (!contentRef.current) {
       return;
     }
     TextInput.State.currentlyFocusedInput()?.measureLayout(

@@ -5,6 +5,7 @@ export const ledger = {
     balanceSuffix: '· {{currency}} · Current balance',
     currencySuffix: '· {{currency}}',
     balanceLabel: '{{name}}, {{currency}}, current balance {{balance}}',
+    balances: 'Balances',
     today: 'Today',
     opening: 'Opening',
     openingHint: 'Opens Ledger settings',

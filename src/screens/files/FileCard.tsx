@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../context/FormatProvider';
 import {useToday} from '../../context/TodayProvider';
+import {getCurrency} from '../../domain/currencies';
 import {toLocalDate} from '../../domain/dates';
 import type {FileSummary} from '../../services/files';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
@@ -59,9 +60,11 @@ export function FileCard({
           <View style={styles.balances}>
             {balances.map(({currency, balanceMinor}) => (
               <View key={currency} style={styles.balance}>
-                <Text size="caption" weight="semibold" color="secondaryText">
-                  {currency}
-                </Text>
+                {getCurrency(currency).symbol !== currency && (
+                  <Text size="caption" weight="semibold" color="secondaryText">
+                    {currency}
+                  </Text>
+                )}
                 <MoneyText
                   amountMinor={balanceMinor}
                   currency={currency}

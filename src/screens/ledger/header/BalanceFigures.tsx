@@ -108,7 +108,7 @@ export function OpeningAndClearedBalances({view, onCommand}: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  currentBalance: {maxWidth: '100%'},
+  currentBalance: {flexShrink: 1, maxWidth: '100%'},
   title: {flexDirection: 'row', gap: 4},
   name: {flexShrink: 1},
   suffix: {flexShrink: 0},

@@ -1,6 +1,7 @@
+/** The commands that a header holds. */
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {IconButton} from '../../../components/IconButton';
@@ -12,50 +13,66 @@ import {
   type ToolbarProps,
 } from './toolbarCommands';
 
-/** The toolbar inside the header of a wide layout. */
-export const InlineToolbar = memo(function InlineToolbar({
-  onCommand,
-}: ToolbarProps) {
+function useCommandProps({onCommand}: ToolbarProps) {
   const {t} = useTranslation();
-  const {isShort} = useLayout();
+  return (command: ToolbarCommand) => ({
+    icon: TOOLBAR_ICONS[command],
+    label: t(`ledger.toolbar.${command}`),
+    onPress: () => onCommand(command),
+  });
+}
 
-  function getButtonProps(command: ToolbarCommand) {
-    return {
-      icon: TOOLBAR_ICONS[command],
-      label: t(`ledger.toolbar.${command}`),
-      onPress: () => onCommand(command),
-    };
-  }
+export function ReconcileChip(props: ToolbarProps) {
+  const getCommandProps = useCommandProps(props);
+  return <Chip {...getCommandProps('reconcile')} />;
+}
 
-  function renderButton(command: ToolbarCommand) {
-    return isShort ? (
-      <IconButton color="accent" {...getButtonProps(command)} />
-    ) : (
-      <Chip {...getButtonProps(command)} />
-    );
-  }
-
+export const InlineToolbar = memo(function InlineToolbar(props: ToolbarProps) {
+  const getCommandProps = useCommandProps(props);
   return (
-    <WrapRow style={isShort && styles.shortToolbar}>
-      {renderButton('reconcile')}
-      {renderButton('reports')}
-      {renderButton('export')}
-      <IconButton color="accent" {...getButtonProps('search')} />
-      <IconButton color="accent" {...getButtonProps('settings')} />
-      {isShort ? (
-        <Chip isFilled {...getButtonProps('addEntry')} />
-      ) : (
-        <Button
-          isPill
-          {...getButtonProps('addEntry')}
-          style={styles.addButton}
-        />
-      )}
+    <WrapRow>
+      <Chip {...getCommandProps('reconcile')} />
+      <Chip {...getCommandProps('reports')} />
+      <Chip {...getCommandProps('export')} />
+      <IconButton color="accent" {...getCommandProps('search')} />
+      <IconButton color="accent" {...getCommandProps('settings')} />
+      <Button
+        isPill
+        {...getCommandProps('addEntry')}
+        style={styles.addButton}
+      />
     </WrapRow>
   );
 });
 
+/** A phone in portrait has the other commands in its bottom toolbar. */
+export const CompactToolbar = memo(function CompactToolbar(
+  props: ToolbarProps,
+) {
+  const getCommandProps = useCommandProps(props);
+  const {isWide} = useLayout();
+  const iconCommands: ToolbarCommand[] = isWide
+    ? ['reconcile', 'reports', 'export', 'search', 'settings']
+    : ['reconcile'];
+  return (
+    <View style={styles.compactToolbar}>
+      {iconCommands.map(command => (
+        <IconButton
+          key={command}
+          color="accent"
+          {...getCommandProps(command)}
+        />
+      ))}
+      {isWide && <Chip isFilled {...getCommandProps('addEntry')} />}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  shortToolbar: {flexWrap: 'nowrap', columnGap: 0},
   addButton: {marginLeft: 'auto'},
+  compactToolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: 'auto',
+  },
 });

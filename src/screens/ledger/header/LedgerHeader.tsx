@@ -1,8 +1,5 @@
-import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {Chip} from '../../../components/Chip';
-import {IconButton} from '../../../components/IconButton';
 import {useLayout} from '../../../components/layout/useLayout';
 import {
   CurrentBalance,
@@ -10,49 +7,13 @@ import {
   TodayBalance,
   type HeaderProps,
 } from './BalanceFigures';
-import {InlineToolbar} from './InlineToolbar';
-import {TOOLBAR_ICONS, type ToolbarProps} from './toolbarCommands';
+import {InlineToolbar, ReconcileChip} from './InlineToolbar';
+import {OneLineHeader} from './OneLineHeader';
 
 /** Window sizes, divided by the font scale, below which a header leaves too few rows or would wrap. */
 const MIN_HEIGHT_FOR_CARD = 540;
 const MIN_HEIGHT_FOR_CARD_AND_SEARCH = 720;
 const MIN_WIDTH_FOR_FULL_CARD = 360;
-
-function ReconcileChip({onCommand}: ToolbarProps) {
-  const {t} = useTranslation();
-  return (
-    <Chip
-      icon={TOOLBAR_ICONS.reconcile}
-      label={t('ledger.toolbar.reconcile')}
-      onPress={() => onCommand('reconcile')}
-    />
-  );
-}
-
-/** Figures that do not fit the line scroll sideways. */
-function OneLineHeader({view, onCommand}: HeaderProps) {
-  const {t} = useTranslation();
-  const {isWide} = useLayout();
-  return (
-    <View style={styles.line}>
-      <ScrollView horizontal contentContainerStyle={styles.scrollingFigures}>
-        <CurrentBalance view={view} isCompact />
-        <TodayBalance view={view} />
-        <OpeningAndClearedBalances view={view} onCommand={onCommand} />
-      </ScrollView>
-      {isWide ? (
-        <InlineToolbar onCommand={onCommand} />
-      ) : (
-        <IconButton
-          icon={TOOLBAR_ICONS.reconcile}
-          color="accent"
-          label={t('ledger.toolbar.reconcile')}
-          onPress={() => onCommand('reconcile')}
-        />
-      )}
-    </View>
-  );
-}
 
 function TabletHeader({view, onCommand}: HeaderProps) {
   return (
@@ -123,8 +84,6 @@ export function LedgerHeader({
 const styles = StyleSheet.create({
   card: {paddingVertical: 12, gap: 8},
   narrowCard: {paddingHorizontal: 12, paddingVertical: 8, gap: 0},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  scrollingFigures: {alignItems: 'center', gap: 16, paddingHorizontal: 4},
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
