@@ -17,7 +17,7 @@ export const ENTRY_TYPES = ['deposit', 'withdrawal', 'payment'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const FILE_SORT_ORDERS = ['modified', 'name'] as const;
 export type FileSortOrder = (typeof FILE_SORT_ORDERS)[number];

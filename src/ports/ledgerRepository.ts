@@ -23,7 +23,7 @@ export interface LedgerRecords {
   deleteLedger(ledgerId: string): Promise<void>;
 }
 
-export interface EntryListOptions {
+interface EntryListOptions {
   range?: DateRange;
   /** Lists only the entries that sort after this key. Precondition: its date is within `range`. */
   after?: EntryKey;

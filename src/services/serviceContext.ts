@@ -4,7 +4,7 @@ import type {Dependencies} from '../ports/dependencies';
 import type {LedgerStorage} from '../ports/storage';
 
 /** Translated names that services give to new records. */
-export interface DefaultNames {
+interface DefaultNames {
   formatLedgerName(slot: number): string;
   /** `copyNumber` starts at 1. */
   formatCopyName(name: string, copyNumber: number): string;
