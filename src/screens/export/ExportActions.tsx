@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {Columns} from '../../components/layout/Columns';
 import {useLayout} from '../../components/layout/useLayout';
+import {WrapRow} from '../../components/layout/WrapRow';
 import {useServiceContext} from '../../context/ServiceProvider';
 import type {ExportDestination} from '../../services/export/exportLedgers';
 
@@ -21,45 +22,39 @@ export function ExportActions({
   const {isShort} = useLayout();
   const hasSaveDialog = useServiceContext().fileSaver !== undefined;
 
-  const mailButton = (
-    <Button
-      icon="email-outline"
-      label={t('exporting.action.mail')}
-      disabled={disabled}
-      onPress={() => onExport('mail')}
-    />
-  );
-  const shareButton = (
-    <Button
-      variant="tonal"
-      icon={hasSaveDialog ? 'share-variant-outline' : 'export-variant'}
-      label={t(
-        hasSaveDialog
-          ? 'exporting.action.share'
-          : 'exporting.action.shareOrSave',
-      )}
-      disabled={disabled}
-      onPress={() => onExport('share')}
-    />
-  );
-  const saveButton = hasSaveDialog && isSingleFile && (
-    <Button
-      variant="tonal"
-      icon="tray-arrow-down"
-      label={t('exporting.action.save')}
-      disabled={disabled}
-      onPress={() => onExport('save')}
-    />
-  );
-
   return (
-    <>
-      {!isShort && mailButton}
-      <Columns>
-        {isShort && mailButton}
-        {shareButton}
-        {saveButton}
-      </Columns>
-    </>
+    <WrapRow style={styles.row}>
+      <Button
+        icon="email-outline"
+        label={t('exporting.action.mail')}
+        disabled={disabled}
+        style={isShort ? styles.button : styles.fullWidthButton}
+        onPress={() => onExport('mail')}
+      />
+      <Button
+        variant="tonal"
+        icon={hasSaveDialog ? 'share-variant-outline' : 'export-variant'}
+        label={t(`exporting.action.${hasSaveDialog ? 'share' : 'shareOrSave'}`)}
+        disabled={disabled}
+        style={styles.button}
+        onPress={() => onExport('share')}
+      />
+      {hasSaveDialog && isSingleFile && (
+        <Button
+          variant="tonal"
+          icon="tray-arrow-down"
+          label={t('exporting.action.save')}
+          disabled={disabled}
+          style={styles.button}
+          onPress={() => onExport('save')}
+        />
+      )}
+    </WrapRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {rowGap: 8},
+  button: {flexGrow: 1, maxWidth: '100%'},
+  fullWidthButton: {width: '100%'},
+});

@@ -1,9 +1,11 @@
-import {useMemo, useState} from 'react';
+import {Fragment, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {DateRangeChips} from '../../components/calendar/DateRangeChips';
 import {Chip} from '../../components/Chip';
 import {Field} from '../../components/form/Field';
+import {Columns} from '../../components/layout/Columns';
+import {useLayout} from '../../components/layout/useLayout';
 import {Sheet} from '../../components/overlay/Sheet';
 import {ReadFallback} from '../../components/ReadFallback';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -34,6 +36,7 @@ export function ExportSheet({
   onClose(): void;
 }) {
   const {t} = useTranslation();
+  const {isShort} = useLayout();
   const [format, setFormat] = useState(useSetting('exportFormat'));
   const [scope, setScope] = useState<ExportScope>('ledger');
   const [range, setRange] = useState<DateRange>();
@@ -53,6 +56,7 @@ export function ExportSheet({
   const isOverLimit = exceedsRowLimit(format, summary?.statements ?? []);
 
   function renderOptions() {
+    const FieldGroup = isShort ? Columns : Fragment;
     return (
       <>
         {isOverLimit && (
@@ -67,33 +71,35 @@ export function ExportSheet({
             />
           </Banner>
         )}
-        <Field
-          label={t('exporting.format.label')}
-          hint={omitsMemos ? t('exporting.memoNote') : undefined}>
-          <SegmentedControl<ExportFormat>
+        <FieldGroup>
+          <Field
             label={t('exporting.format.label')}
-            options={EXPORT_FORMATS.map(value => ({
-              value,
-              label: t(`exporting.format.${value}`),
-              icon: FORMAT_ICONS[value],
-            }))}
-            value={format}
-            onChange={setFormat}
-          />
-        </Field>
-        {summary && summary.fileLedgers.length > 1 && (
-          <Field label={t('exporting.scope.label')}>
-            <SegmentedControl<ExportScope>
-              label={t('exporting.scope.label')}
-              options={EXPORT_SCOPES.map(value => ({
+            hint={omitsMemos ? t('exporting.memoNote') : undefined}>
+            <SegmentedControl<ExportFormat>
+              label={t('exporting.format.label')}
+              options={EXPORT_FORMATS.map(value => ({
                 value,
-                label: t(`exporting.scope.${value}`),
+                label: t(`exporting.format.${value}`),
+                icon: FORMAT_ICONS[value],
               }))}
-              value={scope}
-              onChange={setScope}
+              value={format}
+              onChange={setFormat}
             />
           </Field>
-        )}
+          {summary && summary.fileLedgers.length > 1 && (
+            <Field label={t('exporting.scope.label')}>
+              <SegmentedControl<ExportScope>
+                label={t('exporting.scope.label')}
+                options={EXPORT_SCOPES.map(value => ({
+                  value,
+                  label: t(`exporting.scope.${value}`),
+                }))}
+                value={scope}
+                onChange={setScope}
+              />
+            </Field>
+          )}
+        </FieldGroup>
         <Field label={t('exporting.dates')}>
           <DateRangeChips
             label={t('exporting.dates')}
@@ -123,7 +129,12 @@ export function ExportSheet({
 
   return (
     <>
-      <Sheet title={t('exporting.title')} footer={footer} onClose={onClose}>
+      <Sheet
+        // A new key discards the form's scroll offset, which could hide the notice.
+        key={notice?.kind}
+        title={t('exporting.title')}
+        footer={footer}
+        onClose={onClose}>
         {notice ? <NoticeBanner kind={notice.kind} /> : renderOptions()}
         {summary ? (
           <SummaryCard summary={summary} format={format} />
