@@ -12,7 +12,7 @@ import type {FileSystem} from '../../src/ports/fileSystem';
 
 export type DeliveredFile = Attachment & {bytes: Uint8Array};
 
-export interface Delivery {
+interface Delivery {
   subject?: string;
   body?: string;
   files: DeliveredFile[];

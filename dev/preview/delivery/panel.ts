@@ -1,4 +1,5 @@
 /** A modal panel outside the app, in place of a screen that the phone's system would show. */
+import {BackHandler} from 'react-native';
 import './panel.css';
 
 export function createElement<TagName extends keyof HTMLElementTagNameMap>(
@@ -40,10 +41,16 @@ export function showPanel({
     createElement('div', {className: 'content', tabIndex: 0}, content),
     createElement('form', {method: 'dialog'}, ...buttons),
   );
+  // Escape is also the preview's back button, which would close the app's sheet too.
+  const backSubscription = BackHandler.addEventListener(
+    'hardwareBackPress',
+    () => true,
+  );
   document.body.append(dialog);
   dialog.showModal();
   return new Promise(resolve => {
     dialog.onclose = () => {
+      backSubscription.remove();
       dialog.remove();
       resolve(dialog.returnValue);
     };
