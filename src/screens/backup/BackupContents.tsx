@@ -51,13 +51,13 @@ function PlannedFileRow({
 }
 
 interface BackupContentsProps {
-  documentName: string;
+  zipName: string;
   preview: RestorePreview;
 }
 
 /** What a validated backup holds, and how each file will be added. */
 export function BackupContents({
-  documentName,
+  zipName,
   preview: {createdAt, plannedFiles, includesSettings},
 }: BackupContentsProps) {
   const {t} = useTranslation();
@@ -81,7 +81,7 @@ export function BackupContents({
           <Text weight="semibold">{t('backup.restore.madeOn', {date})}</Text>
           <Text size="small">{counts.join(' · ')}</Text>
           <Text size="small" color="secondaryText">
-            {documentName}
+            {zipName}
           </Text>
         </View>
       </Card>

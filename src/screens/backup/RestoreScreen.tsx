@@ -13,10 +13,11 @@ import {useRestore} from './useRestore';
 
 export function RestoreScreen({navigation}: ScreenProps<'Restore'>) {
   const {t} = useTranslation();
-  const {state, task, isChoosing, chooseBackup, restoreDocument} = useRestore();
+  const {state, task, isChoosing, chooseBackup, restorePickedZip} =
+    useRestore();
 
-  async function handleRestore(document: PickedDocument, fileCount: number) {
-    if (await restoreDocument(document)) {
+  async function handleRestore(pickedZip: PickedDocument, fileCount: number) {
+    if (await restorePickedZip(pickedZip)) {
       showToast(t('backup.restore.restored', {count: fileCount}));
       navigation.popTo('Files');
     }
@@ -51,15 +52,15 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>) {
         </BackupRefusal>
       );
     }
-    const {document, preview} = state;
+    const {pickedZip, preview} = state;
     const fileCount = preview.plannedFiles.length;
     return (
       <>
-        <BackupContents documentName={document.name} preview={preview} />
+        <BackupContents zipName={pickedZip.name} preview={preview} />
         <BottomBar>
           <Button
             label={t('backup.restore.confirm', {count: fileCount})}
-            onPress={() => handleRestore(document, fileCount)}
+            onPress={() => handleRestore(pickedZip, fileCount)}
           />
         </BottomBar>
       </>

@@ -15,11 +15,11 @@ import {useFailureHandler} from './useFailureHandler';
 type RestoreState =
   | {step: 'start'}
   | {step: 'refused'; error: BackupError}
-  | {step: 'preview'; document: PickedDocument; preview: RestorePreview};
+  | {step: 'preview'; pickedZip: PickedDocument; preview: RestorePreview};
 
-function discardDocument(document: PickedDocument): void {
+function deletePickedZip(pickedZip: PickedDocument): void {
   // The copy is in the cache directory, which the system also clears.
-  document.deleteCopy().catch(() => undefined);
+  pickedZip.deleteCopy().catch(() => undefined);
 }
 
 /** Runs the steps of a restore, and keeps the picked copy only while its preview shows. */
@@ -34,7 +34,7 @@ export function useRestore() {
   useEffect(
     () => () => {
       if (state.step === 'preview') {
-        discardDocument(state.document);
+        deletePickedZip(state.pickedZip);
       }
     },
     [state],
@@ -48,14 +48,14 @@ export function useRestore() {
     }
   }
 
-  async function showPreview(document: PickedDocument) {
+  async function showPreview(pickedZip: PickedDocument) {
     try {
       const preview = await task.runTask(options =>
-        previewRestore(context, document.path, options),
+        previewRestore(context, pickedZip.path, options),
       );
-      setState({step: 'preview', document, preview});
+      setState({step: 'preview', pickedZip, preview});
     } catch (error) {
-      discardDocument(document);
+      deletePickedZip(pickedZip);
       throw error;
     }
   }
@@ -63,9 +63,9 @@ export function useRestore() {
   async function chooseBackup() {
     setIsChoosing(true);
     try {
-      const document = await pickBackup(context);
-      if (document) {
-        await showPreview(document);
+      const pickedZip = await pickBackup(context);
+      if (pickedZip) {
+        await showPreview(pickedZip);
       }
     } catch (error) {
       showFailure(error, t('backup.restore.openFailed'));
@@ -75,7 +75,7 @@ export function useRestore() {
   }
 
   /** Resolves to whether the backup was restored. */
-  async function restoreDocument({path}: PickedDocument): Promise<boolean> {
+  async function restorePickedZip({path}: PickedDocument): Promise<boolean> {
     try {
       await task.runTask(options => restoreBackup(context, path, options));
       return true;
@@ -85,5 +85,5 @@ export function useRestore() {
     }
   }
 
-  return {state, task, isChoosing, chooseBackup, restoreDocument};
+  return {state, task, isChoosing, chooseBackup, restorePickedZip};
 }
