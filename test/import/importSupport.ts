@@ -1,4 +1,5 @@
 import {previewCsvBytes} from '../../dev/csvSummary';
+import {CSV_HEADER} from '../../src/domain/export/csvFormat';
 
 export function previewCsv(text, {currency = 'USD', ...choices} = {}) {
   return previewCsvBytes(new Uint8Array(Buffer.from(text)), currency, choices);
@@ -14,4 +15,12 @@ export function describeRows(rows) {
 
 export function buildBankCsv(...lines) {
   return ['Date,Description,Amount,Check Number', ...lines].join('\n');
+}
+
+export function buildOwnCsv(...lines) {
+  return [CSV_HEADER, ...lines].join('\r\n');
+}
+
+export function listAmounts({rows}) {
+  return rows.map(row => row.signedAmountMinor);
 }

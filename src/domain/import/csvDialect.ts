@@ -1,10 +1,5 @@
 import {countWhere, findMaximum} from './collections';
-import {
-  countOccurrences,
-  parseRecordChunk,
-  TEXT_START,
-  type CsvDialect,
-} from './csvRecords';
+import {parseRecordChunk, TEXT_START, type CsvDialect} from './csvRecords';
 import {isNamedHeader, isTransactionLike} from './csvTable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -12,7 +7,7 @@ const SAMPLE_LENGTH = 4096;
 const MAX_NUL_COUNT = 2;
 
 export function isBinaryText(text: string): boolean {
-  const nulCount = countOccurrences(text.slice(0, SAMPLE_LENGTH), '\0');
+  const nulCount = text.slice(0, SAMPLE_LENGTH).split('\0').length - 1;
   return text.startsWith('%PDF') || nulCount > MAX_NUL_COUNT;
 }
 

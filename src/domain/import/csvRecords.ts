@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type {CsvRecord} from './importModel';
 
 const CHUNK_LENGTH = 65_536;
+const LINE_BREAKS = /\r*\n|\r/g;
 
 export interface TextPosition {
   offset: number;
@@ -15,10 +16,6 @@ export interface CsvDialect {
   delimiter: string;
   /** '\n' also covers CRLF and mixed line ends, because cells are trimmed. */
   newline: '\n' | '\r';
-}
-
-export function countOccurrences(text: string, character: string): number {
-  return text.split(character).length - 1;
 }
 
 /** Splits a line whose quotes are unbalanced, so that it cannot absorb the lines after it. */
@@ -45,7 +42,7 @@ export function parseRecordChunk(
       records.push({lineNumber, cells});
     }
     offset += source.length;
-    lineNumber += countOccurrences(source, dialect.newline);
+    lineNumber += source.match(LINE_BREAKS)?.length ?? 0;
   }
 
   Papa.parse<string[]>(chunk, {

@@ -62,7 +62,7 @@ function splitNumericDate(text: string): DateParts | undefined {
 
 /** Returns the parts of a cell that is spelled as a date, whether or not that date exists. */
 export function splitDate(cell: string): DateParts | undefined {
-  if (cell.length > MAX_DATE_LENGTH || !/\d/.test(cell)) {
+  if (cell.length > MAX_DATE_LENGTH || !/[\d０-９]/.test(cell)) {
     return undefined;
   }
   const plainParts = splitNumericDate(cell);

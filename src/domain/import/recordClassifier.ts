@@ -2,8 +2,9 @@
 import {isBlankAmount} from './amountCells';
 import {hasSummaryWord, isBalanceLabel, isTotalLabel} from './cellWords';
 import {countWhere} from './collections';
-import {isTransactionLike, type CsvTable} from './csvTable';
+import {isNamedHeader, isTransactionLike, type CsvTable} from './csvTable';
 import {parseDateCell, splitDate} from './dateCells';
+import {isHeadingOf} from './headerWords';
 import {
   getCell,
   type CellError,
@@ -66,15 +67,25 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
       : amount.code === 'twoAmounts';
   }
 
+  /** In an unknown language, any description may be the words for an opening balance. */
+  function mayNameBalance(description: string): boolean {
+    return (
+      description === '' ||
+      isHeadingOf('balance', description) ||
+      !isNamedHeader(table.header ?? [])
+    );
+  }
+
   /** True for an opening balance, and for a balance that an adjacent row repeats. */
-  function holdsOnlyBalance(index: number): boolean {
+  function holdsOnlyBalance(description: string, index: number): boolean {
     const [previous, balance = '', next] = [index - 1, index, index + 1].map(
       recordIndex =>
         getCell(table.records[recordIndex]?.cells ?? [], columns.balance),
     );
+    const isOpening = index === oldestIndex && mayNameBalance(description);
     return (
       !isBlankAmount(balance) &&
-      (index === oldestIndex || balance === previous || balance === next)
+      (isOpening || balance === previous || balance === next)
     );
   }
 
@@ -89,7 +100,8 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
       return (
         cells.some(isBalanceLabel) ||
         (!isOwnFormat &&
-          (holdsOnlyBalance(index) || countWhere(cells, Boolean) === 1))
+          (holdsOnlyBalance(description, index) ||
+            countWhere(cells, Boolean) === 1))
       );
     }
     // In the app's own export, "Opening balance" is an entry that the user typed.

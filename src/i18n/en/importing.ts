@@ -47,6 +47,7 @@ export const importing = {
       message:
         'The file doesn’t say which column is which. Check the first rows, and correct the columns if they’re wrong.',
       confirm: 'They look right',
+      swap: 'Swap them',
     },
     dateOrder: {
       title: 'Which date is {{example}}?',
@@ -61,6 +62,7 @@ export const importing = {
       title: 'Which one means money out?',
       message:
         'The amounts have no sign, and each row says “{{first}}” or “{{second}}”.',
+      answer: '“{{debitMarker}}”',
       neither: 'Neither',
     },
   },

@@ -20,7 +20,7 @@ interface Answer {
 
 function useAnswers(
   question: ImportQuestion,
-  {columns, currency}: CellFormat,
+  {columns, currency, isSignFlipped}: CellFormat,
 ): Answer[] {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
@@ -37,6 +37,19 @@ function useAnswers(
     case 'columns':
       return [
         {label: t('importing.question.columns.confirm'), choices: {columns}},
+        {
+          label: t('importing.question.columns.swap'),
+          choices:
+            columns.amount === undefined
+              ? {
+                  columns: {
+                    ...columns,
+                    debit: columns.credit,
+                    credit: columns.debit,
+                  },
+                }
+              : {columns, isSignFlipped: !isSignFlipped},
+        },
       ];
     case 'dateOrder':
       return question.orders.map(dateOrder => {
@@ -62,7 +75,7 @@ function useAnswers(
     case 'debitMarker':
       return [
         ...question.markers.map(debitMarker => ({
-          label: debitMarker,
+          label: t('importing.question.debitMarker.answer', {debitMarker}),
           choices: {debitMarker},
         })),
         {
