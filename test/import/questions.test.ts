@@ -142,6 +142,14 @@ describe('signs', () => {
     expect(listAmounts(preview)).toEqual([-400, -2000, -300]);
   });
 
+  test('unsigned amounts need confirmation when the balance moves both ways', async () => {
+    const {question} = await previewCsv(
+      '2025-03-03,Tea,2.00,98.00\n2025-03-04,Pay,10.00,108.00\n2025-03-05,Fare,3.00,105.00\n2025-03-06,Tea,4.00,101.00',
+    );
+
+    expect(question).toEqual({kind: 'columns'});
+  });
+
   test('a negative debit among positive ones is a reversal', async () => {
     const preview = await previewCsv(
       'Date,Description,Debit,Credit\n2025-03-03,Tea,4.00,\n2025-03-04,Fee,2.00,\n2025-03-05,Fee reversed,-2.00,',
@@ -165,6 +173,7 @@ test.each([
   ['binary', '%PDF-1.7'],
   ['unrelated', 'Name,E-mail\nOdalys,odalys@example.com'],
   ['noRows', buildBankCsv()],
+  ['lineTooLong', '{"amount":1},'.repeat(10_000)],
 ])('a file is refused as %s', async (code, text) => {
   await expect(previewCsv(text)).rejects.toMatchObject({code});
 });

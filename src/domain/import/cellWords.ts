@@ -64,7 +64,7 @@ const BALANCE_TERMS = `balance, bal, saldo, solde, kontostand, bestand, brought 
 const TOTAL_TERMS = `total, totals, totale, totales, totaux, totaal, totalt, subtotal, sum, summe, summa, suma, gesamt, razem, yhteensä,
   toplam, итого, 合計, 合计, 합계`;
 const QUALIFIER_TERMS = `opening, closing, beginning, starting, ending, previous, initial, final, daily, current, available, ledger, statement,
-  account, forward, brought, carried, b/f, c/f, grand, net, debits, credits, deposits, withdrawals, payments, amount, as, of, on, at,
+  account, forward, brought, carried, b/f, c/f, grand, net, debits, credits, deposits, withdrawals, payments, amount, as, of, on, at, for, the, period,
   anfangs, end, schluss, eröffnungs, alter, neuer, am, vom, per, ancien, nouveau, précédent, créditeur, débiteur, au, anterior, inicial,
   actual, atual, do, dia, al, em, iniziale, finale, contabile, begin, eind, ingående, utgående, inngående, początkowe, końcowe,
   входящий, исходящий, 前月, 期初, 期末`;
@@ -80,15 +80,20 @@ function compileLabel(nounList: string): RegExp {
 const BALANCE_LABEL = compileLabel(BALANCE_TERMS);
 const TOTAL_LABEL = compileLabel(TOTAL_TERMS);
 const SUMMARY_WORD = compileTerms(`${BALANCE_TERMS}, ${TOTAL_TERMS}`);
+const DATE_SUFFIX = / (?:of|on|at|am|vom|per|au|al|em) (?:\S+ )?\d.{0,20}$/i;
+
+function getLabelKey(cell: string): string {
+  return normalizeWords(cell.replace(DATE_SUFFIX, '')).replaceAll(' ', '');
+}
 
 /** True for "Beginning balance as of 04/01/2025", and false for "Balance transfer". */
 export function isBalanceLabel(cell: string): boolean {
-  return BALANCE_LABEL.test(normalizeWords(cell).replaceAll(' ', ''));
+  return BALANCE_LABEL.test(getLabelKey(cell));
 }
 
 /** True for "Total debits", and false for "Total Fuels". */
 export function isTotalLabel(cell: string): boolean {
-  return TOTAL_LABEL.test(normalizeWords(cell).replaceAll(' ', ''));
+  return TOTAL_LABEL.test(getLabelKey(cell));
 }
 
 export function hasSummaryWord(cell: string): boolean {

@@ -1,9 +1,9 @@
 /** Splits CSV text into records, one bounded chunk at a time. */
 import Papa from 'papaparse';
-import type {CsvRecord} from './importModel';
+import {CsvRefusalError, type CsvRecord} from './importModel';
 
 const CHUNK_LENGTH = 65_536;
-const LINE_BREAKS = /\r*\n|\r/g;
+const LINE_BREAKS = /\r{0,2}\n|\r/g;
 
 export interface TextPosition {
   offset: number;
@@ -25,7 +25,10 @@ function splitMalformedLine(line: string, delimiter: string): string[] {
     .map(cell => cell.trim().replace(/^"([^"]*)"?$/, '$1'));
 }
 
-/** Parses the complete records within CHUNK_LENGTH of `start`, and always advances by at least one line. */
+/**
+ * Parses the complete records within CHUNK_LENGTH of `start`, and always advances
+ * by at least one line. Throws `CsvRefusalError` for a line longer than that.
+ */
 export function parseRecordChunk(
   text: string,
   dialect: CsvDialect,
@@ -66,6 +69,9 @@ export function parseRecordChunk(
   if (offset === start.offset) {
     const lineEnd = text.indexOf(dialect.newline, offset);
     const line = text.slice(offset, lineEnd < 0 ? undefined : lineEnd + 1);
+    if (line.length > CHUNK_LENGTH) {
+      throw new CsvRefusalError('lineTooLong');
+    }
     addRecord(splitMalformedLine(line, dialect.delimiter), line);
   }
   return {records, end: {offset, lineNumber}};

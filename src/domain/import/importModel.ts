@@ -109,7 +109,13 @@ export interface RowError extends CellError {
 }
 
 export type RefusalCode =
-  'empty' | 'binary' | 'unrelated' | 'noRows' | 'tooLarge' | 'tooManyRows';
+  | 'empty'
+  | 'binary'
+  | 'unrelated'
+  | 'noRows'
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'lineTooLong';
 
 /** The file as a whole cannot be imported. */
 export class CsvRefusalError extends Error {

@@ -16,12 +16,18 @@ import {readSignedAmount} from './rowAmount';
 
 const TRIAL_ROW_COUNT = 40;
 
-/** Returns the number of balances that follow from the amounts, less the number that do not. */
-function scoreLayout(
+interface Trial {
+  layout: AmountLayout;
+  /** The number of balances that follow from the amounts, less the number that do not. */
+  score: number;
+  mismatchCount: number;
+}
+
+function runTrial(
   rows: Cells[],
   layout: AmountLayout,
   currency: Currency,
-): number {
+): Trial {
   const evidence = createEvidence();
   rows.forEach(cells => collectEvidence(evidence, cells, layout.columns));
   const {format} = resolveCellFormat(evidence, {
@@ -39,11 +45,29 @@ function scoreLayout(
       ),
     };
   });
-  if (steps.every(step => step.signedAmountMinor === 0)) {
-    return 0;
-  }
   const {comparedCount, mismatches} = compareBalances(steps, 1);
-  return comparedCount - 2 * mismatches.length;
+  const hasAmounts = steps.some(step => step.signedAmountMinor !== 0);
+  return {
+    layout,
+    score: hasAmounts ? comparedCount - 2 * mismatches.length : 0,
+    mismatchCount: mismatches.length,
+  };
+}
+
+/** False when the signs of `trial` are unproven, although most of its balances agree. */
+function provesSigns(trial: Trial, trials: Trial[]): boolean {
+  const {debit, credit} = trial.layout.columns;
+  if (debit === undefined) {
+    return true;
+  }
+  if (credit === undefined) {
+    return trial.mismatchCount === 0;
+  }
+  // With very few rows, opposite signs in the opposite row order may agree too.
+  return !trials.some(
+    ({layout, score}) =>
+      score === trial.score && layout.columns.debit === credit,
+  );
 }
 
 /**
@@ -101,22 +125,10 @@ export function detectMoneyColumns(
           columns: {...layout.columns, balance: index},
         })),
     )
-    .map(layout => ({
-      layout,
-      score: Math.max(
-        ...rowOrders.map(rows => scoreLayout(rows, layout, currency)),
-      ),
-    }));
+    .flatMap(layout => rowOrders.map(rows => runTrial(rows, layout, currency)));
   const bestTrial = findMaximum(trials, ({score}) => score);
   if (bestTrial && bestTrial.score > 0) {
-    // With very few rows, opposite signs in the opposite row order may agree too.
-    const hasOppositeTie = trials.some(
-      ({layout, score}) =>
-        score === bestTrial.score &&
-        layout.columns.debit !== undefined &&
-        layout.columns.debit === bestTrial.layout.columns.credit,
-    );
-    return {...bestTrial.layout, isCertain: !hasOppositeTie};
+    return {...bestTrial.layout, isCertain: provesSigns(bestTrial, trials)};
   }
 
   const layout = findMaximum(layouts, ({isCertain}) => Number(isCertain));

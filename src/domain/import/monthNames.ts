@@ -2,20 +2,23 @@ import {splitTerms} from './words';
 
 const MIN_ABBREVIATION_LENGTH = 3;
 
-/** English, German, French, Spanish, Italian, Portuguese, Dutch, Scandinavian, Polish, Turkish, Indonesian and Russian. */
+/**
+ * English, German, French, Spanish, Italian, Portuguese, Dutch, Scandinavian,
+ * Polish, Turkish, Indonesian, Russian, Czech, Hungarian and Romanian.
+ */
 const NAMES_BY_MONTH = [
-  'january, januari, jänner, janvier, enero, gennaio, janeiro, styczeń, stycznia, ocak, январь, января',
-  'february, februari, février, febrero, febbraio, fevereiro, luty, lutego, şubat, февраль, февраля',
-  'march, märz, maerz, mrz, mars, marzo, março, maart, mrt, marts, marzec, marca, maret, марта',
-  'april, avril, abril, aprile, kwiecień, kwietnia, nisan, апрель, апреля',
-  'mayo, maggio, maio, mei, maja, mayıs, май, мая',
-  'june, junio, juin, giugno, junho, czerwiec, czerwca, haziran, июнь, июня',
-  'july, julio, juillet, luglio, julho, lipiec, lipca, temmuz, июль, июля',
-  'augustus, augusti, août, agosto, sierpień, sierpnia, ağustos, agustus, августа',
-  'september, septembre, septiembre, settembre, setembro, wrzesień, września, eylül, сентябрь, сентября',
-  'october, oktober, octobre, octubre, ottobre, outubro, października, ekim, октябрь, октября',
-  'november, novembre, noviembre, novembro, listopada, kasım, ноябрь, ноября',
-  'december, dezember, décembre, diciembre, dicembre, dezembro, desember, grudzień, grudnia, aralık, декабрь, декабря',
+  'january, januari, jänner, janvier, enero, gennaio, janeiro, styczeń, stycznia, ocak, январь, января, ledna, ianuarie',
+  'february, februari, février, febrero, febbraio, fevereiro, luty, lutego, şubat, февраль, февраля, února, februarie',
+  'march, märz, maerz, mrz, mars, marzo, março, maart, mrt, marts, marzec, marca, maret, марта, března, március, martie',
+  'april, avril, abril, aprile, kwiecień, kwietnia, nisan, апрель, апреля, dubna, április, aprilie',
+  'mayo, maggio, maio, mei, maja, mayıs, май, мая, května, május',
+  'june, junio, juin, giugno, junho, czerwiec, czerwca, haziran, июнь, июня, června, június, iunie',
+  'july, julio, juillet, luglio, julho, lipiec, lipca, temmuz, июль, июля, července, július, iulie',
+  'augustus, augusti, août, agosto, sierpień, sierpnia, ağustos, agustus, августа, srpna, augusztus',
+  'september, septembre, septiembre, settembre, setembro, wrzesień, września, eylül, сентябрь, сентября, září, szeptember, septembrie',
+  'october, oktober, octobre, octubre, ottobre, outubro, października, ekim, октябрь, октября, října, octombrie',
+  'november, novembre, noviembre, novembro, listopada, kasım, ноябрь, ноября, listopadu, noiembrie',
+  'december, dezember, décembre, diciembre, dicembre, dezembro, desember, grudzień, grudnia, aralık, декабрь, декабря, prosince, decembrie',
 ].map(splitTerms);
 
 /** Returns the month, in 1..12, of a normalized name or of an abbreviation that fits only one month. */

@@ -21,6 +21,8 @@ export const importing = {
       'The file is larger than {{megabytes}} MB. Split it, or download a shorter period.',
     tooManyRows:
       'The file has more than {{rowCount, integer}} rows. Split it, or download a shorter period.',
+    lineTooLong:
+      'The file has a line that is far too long to be a transaction. Check that it was saved as CSV.',
     unreadable:
       'The file couldn’t be opened. Check that it’s on this device, and try again.',
   },

@@ -93,6 +93,24 @@ Date,Description,Debit,Credit
     rows: ['2025-03-02 -6418 Quillon Paper', '2025-03-14 125000 Loonbay Media'],
   },
   {
+    title: 'a space between each comma and quote',
+    currency: 'USD',
+    text: `Date, Description, Amount
+03/14/2025, "PAINT, BRUSHES", -64.18`,
+    rows: ['2025-03-14 -6418 PAINT, BRUSHES'],
+  },
+  {
+    title: 'a running total, with dated opening and total rows',
+    currency: 'USD',
+    text: `Date,Description,Running Total,Amount
+03/01/2025,Opening balance as of Mar 1 2025,100.00,100.00
+03/14/2025,QUILLON PAPER,35.82,-64.18
+03/15/2025,NORVICK PARKING,35.07,-0.75
+03/31/2025,Total for the period,,-64.93`,
+    rows: ['2025-03-14 -6418 QUILLON PAPER', '2025-03-15 -75 NORVICK PARKING'],
+    openingBalanceMinor: 10_000,
+  },
+  {
     title: 'one row without a header',
     currency: 'USD',
     text: '03/14/2025,-64.18,QUILLON PAPER',
