@@ -3,7 +3,7 @@ import {pressExportButton} from '../export/exportScreen';
 import {getHeaderBalance, listRows} from '../support/ledgerScreen';
 import {pressButton, pressByRole, renderLedger} from '../support/renderApp';
 import {buildEntry} from '../support/testDevice';
-import {chooseCsv, openImportFromFile} from './importScreen';
+import {chooseCsv, confirmImport, openImportFromFile} from './importScreen';
 
 test('acceptance check 8: CSV round trip', async () => {
   const entries = [
@@ -21,7 +21,7 @@ test('acceptance check 8: CSV round trip', async () => {
 
   await openImportFromFile();
   await chooseCsv(context, bytes, name);
-  await pressButton('Import 2 rows');
+  await confirmImport('Import 2 rows');
 
   expect(screen.getByRole('tab', {name: 'Ledger 2'})).toBeSelected();
   expect(listRows()).toEqual(expectedRows);

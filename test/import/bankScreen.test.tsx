@@ -9,6 +9,7 @@ import {pressButton, pressByRole, runAndSettle} from '../support/renderApp';
 import {buildEntry} from '../support/testDevice';
 import {
   chooseCsv,
+  confirmImport,
   openImportFromFile,
   renderPreview,
   selectOption,
@@ -27,7 +28,7 @@ describe('matching', () => {
   test('a statement adds only its new rows to the open ledger', async () => {
     await renderPreview(STATEMENT, [LEDGER]);
 
-    await pressButton('Add 1, match 1');
+    await confirmImport('Add 1, match 1');
 
     expect(listDescriptions()).toEqual(['Paper', 'SERVICE FEE']);
     expect(getHeaderBalance()).toBe('−$40.00');
@@ -37,14 +38,14 @@ describe('matching', () => {
     await renderPreview(STATEMENT, [LEDGER]);
 
     await pressByRole('checkbox', /QUILLON/);
-    await pressButton('Import 2 rows');
+    await confirmImport('Import 2 rows');
 
     expect(listDescriptions()).toEqual(['Paper', 'QUILLON', 'SERVICE FEE']);
   });
 
   test('the same statement has nothing to import a second time', async () => {
     const {context} = await renderPreview(STATEMENT, [LEDGER]);
-    await pressButton('Add 1, match 1');
+    await confirmImport('Add 1, match 1');
 
     await openImportFromFile();
     await chooseCsv(context, STATEMENT);
@@ -66,7 +67,7 @@ describe('matching', () => {
     await renderPreview(STATEMENT, [LEDGER]);
 
     await selectOption('Import into, Ledger 1', 'New ledger');
-    await pressButton('Import 2 rows');
+    await confirmImport('Import 2 rows');
 
     expect(listDescriptions()).toEqual(['QUILLON', 'SERVICE FEE']);
   });
@@ -83,7 +84,7 @@ describe('questions', () => {
     await renderPreview(samples.AMBIGUOUS_DATES);
 
     await pressButton('Feb 3, 2027');
-    await pressButton('Import 2 rows');
+    await confirmImport('Import 2 rows');
 
     expect(listRows().map(row => row.date)).toEqual([
       'Feb 3, 2027',
@@ -118,7 +119,7 @@ describe('how the file was read', () => {
     );
 
     await selectOption(/^Shop, Not used/, 'Description');
-    await pressButton('Import 1 row');
+    await confirmImport('Import 1 row');
 
     expect(listDescriptions()).toEqual(['Quillon']);
   });

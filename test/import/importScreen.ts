@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {pressButton, pressByRole, renderLedger} from '../support/renderApp';
 
 /** Precondition: the Import screen shows its start state. */
@@ -26,4 +27,10 @@ export async function renderPreview(
 export async function selectOption(buttonName, optionName) {
   await pressButton(buttonName);
   await pressByRole('radio', optionName);
+}
+
+/** Presses the import button, and waits for the grid, which renders from its newest row up to its first. */
+export async function confirmImport(buttonName) {
+  await pressButton(buttonName);
+  await screen.findByLabelText(/^Row 1,/, {}, {timeout: 30_000});
 }

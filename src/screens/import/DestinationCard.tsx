@@ -19,6 +19,7 @@ import {negateAmount} from '../../domain/money';
 import {validateFileName, validateLedgerName} from '../../domain/validation';
 import {DestinationFields} from './DestinationFields';
 import {findNewLedgerSlot} from './importOutcome';
+import {useAmountSize} from './useAmountSize';
 import type {DraftProps} from './useImportDraft';
 import type {NewLedgerControl} from './useImportForm';
 
@@ -86,27 +87,35 @@ function TotalFigures({draft, control, totals}: DestinationCardProps) {
   const startMinor =
     draft.plan?.currentBalanceMinor ??
     getEnteredBalance(openingBalance, isOverdrawn, currency, locale);
+  const endMinor = startMinor + totals.depositsMinor - totals.paymentsMinor;
+  const size = useAmountSize(
+    Math.max(totals.depositsMinor, totals.paymentsMinor, Math.abs(endMinor)),
+    currency,
+  );
   return (
     <WrapRow style={styles.figures}>
       <Figure
+        size={size}
         label={t('importing.totals.deposits')}
         kind="change"
         amountMinor={totals.depositsMinor}
         currency={currency}
       />
       <Figure
+        size={size}
         label={t('importing.totals.payments')}
         kind="change"
         amountMinor={negateAmount(totals.paymentsMinor)}
         currency={currency}
       />
       <Figure
+        size={size}
         label={t(
           draft.plan
             ? 'importing.totals.newBalance'
             : 'importing.totals.closing',
         )}
-        amountMinor={startMinor + totals.depositsMinor - totals.paymentsMinor}
+        amountMinor={endMinor}
         currency={currency}
       />
     </WrapRow>

@@ -8,6 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../context/FormatProvider';
 import type {ImportRow} from '../../domain/import/importModel';
 import type {PlannedRow} from '../../services/import/matchPlan';
+import {useAmountSize} from './useAmountSize';
 
 function joinDetails(...details: (string | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -24,6 +25,7 @@ function RowSummary({
   details,
 }: EntryRowProps & {details: string}) {
   const {isLargeText} = useLayout();
+  const amountSize = useAmountSize(row.signedAmountMinor, currency);
   return (
     <View style={!isLargeText && styles.summary}>
       <View style={!isLargeText && styles.content}>
@@ -36,6 +38,7 @@ function RowSummary({
       </View>
       <MoneyText
         kind="change"
+        size={amountSize}
         amountMinor={row.signedAmountMinor}
         currency={currency}
       />
