@@ -62,6 +62,11 @@ export function editFixture(editRecords) {
   return packMembers(members);
 }
 
+/** Returns the current fixture with `changes` assigned to one of the records that `editFixture` names. */
+export function changeRecord(recordName, changes) {
+  return editFixture(records => Object.assign(records[recordName], changes));
+}
+
 /** Writes outside the cache directory, which the tests expect to be left empty. */
 async function writeZip({fileSystem}, zipBytes) {
   await fileSystem.createDirectory('/documents');

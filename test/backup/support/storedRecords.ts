@@ -1,19 +1,10 @@
+import {readStoredState} from '../../storage/storedState';
 import {buildEntry} from '../../support/testDevice';
 
 /** Reads every stored record: files in creation order, ledgers by slot, entries in ledger order. */
-export function readAllRecords(context) {
-  return context.storage.runRead(async ({repository}) => {
-    const files = await repository.listFiles();
-    const ledgers = [];
-    const entries = [];
-    for (const file of files) {
-      ledgers.push(...(await repository.listLedgers(file.id)));
-    }
-    for (const ledger of ledgers) {
-      entries.push(...(await repository.listEntries(ledger.id)));
-    }
-    return {settings: await repository.findSettings(), files, ledgers, entries};
-  });
+export async function readAllRecords(context) {
+  const {monthSummaries, ...records} = await readStoredState(context);
+  return records;
 }
 
 export async function listFileNames(context) {
