@@ -8,6 +8,9 @@ import {buildPlaceholders} from './sqlStatements';
 export const ORDER_COLUMNS = 'date, seq, created_at';
 export const SIGNED_AMOUNT =
   "iif(type = 'deposit', amount_minor, -amount_minor)";
+export const DEPOSIT_SUM =
+  "coalesce(sum(amount_minor) FILTER (WHERE type = 'deposit'), 0)";
+export const PAYMENT_SUM = `(sum(amount_minor) - ${DEPOSIT_SUM})`;
 
 export interface SqlCondition {
   sql: string;

@@ -19,9 +19,10 @@ export function createReconcileQueries(driver: SqlDriver): ReconcileQueries {
       const [match] = await driver.execute<{id: string; patternIndex: number}>(
         `SELECT id, CASE ${branches.join(' ')} END AS patternIndex
         FROM entries
-        WHERE ledger_id = ? AND date <= ?
-          AND amount_minor IN ${buildPlaceholders(amountsMinor.length)}
-          AND patternIndex IS NOT NULL
+        WHERE patternIndex IS NOT NULL AND rowid IN (
+          SELECT rowid FROM entries WHERE ledger_id = ? AND date <= ?
+            AND amount_minor IN ${buildPlaceholders(amountsMinor.length)}
+        )
         ORDER BY patternIndex, date DESC, seq DESC LIMIT 1`,
         [
           ...patterns.flatMap(pattern => [

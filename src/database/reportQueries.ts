@@ -2,19 +2,19 @@ import type {DayCashFlow} from '../domain/reports/cashFlow';
 import type {CategoryTotal} from '../domain/reports/categories';
 import type {ReportQueries} from '../ports/reportQueries';
 import type {SqlDriver} from '../ports/sqlDriver';
-import {buildMatchCondition, SIGNED_AMOUNT} from './entrySql';
+import {buildMatchCondition, DEPOSIT_SUM, PAYMENT_SUM} from './entrySql';
 
 const DAY_SUMS = `SELECT date, count(*) AS entry_count,
-  sum(iif(type = 'deposit', amount_minor, 0)) AS deposits,
-  sum(iif(type = 'deposit', 0, amount_minor)) AS payments
+  ${DEPOSIT_SUM} AS deposits, ${PAYMENT_SUM} AS payments
   FROM entries`;
 
 export function createReportQueries(driver: SqlDriver): ReportQueries {
   return {
-    // One ungrouped sum costs a fraction of the month summaries, and does not depend on their cache.
+    // Costs less than building the month summaries, and needs no cache.
     async sumEntriesBefore(ledgerId, date) {
       const [row] = await driver.execute<{netMinor: number | null}>(
-        `SELECT sum(${SIGNED_AMOUNT}) AS netMinor FROM entries WHERE ledger_id = ? AND date < ?`,
+        `SELECT ${DEPOSIT_SUM} - ${PAYMENT_SUM} AS netMinor
+        FROM entries WHERE ledger_id = ? AND date < ?`,
         [ledgerId, date],
       );
       return row?.netMinor ?? 0;

@@ -6,7 +6,7 @@ import {ALL_DATES, type IsoDate} from './dates';
 import type {EntryFilter} from './entryFilter';
 import type {Entry, EntryFields, IsoDateTime} from './model';
 
-export type CauseKind = 'notCleared' | 'clearedByMistake' | 'wrongSign';
+type CauseKind = 'notCleared' | 'clearedByMistake' | 'wrongSign';
 
 /** Describes the entries that would each explain the whole difference. */
 export interface CausePattern {
