@@ -6,6 +6,9 @@ import {updateSettings} from '../../src/services/settings';
 import {createTestContext} from '../support/testDevice';
 import {exportToText} from './exportSupport';
 
+export const COLUMN_HEADER =
+  '# Date Ref Description Category Payment (−) Deposit (+) Cleared Balance';
+
 /** Loads the PDF markup of all `ledgerSeeds` into `page`. `fontFamily` replaces the system font. */
 export async function loadMarkup(
   page,

@@ -45,7 +45,7 @@ export interface WriteOptions extends TaskOptions {
 }
 
 interface WrittenExport {
-  document: ExportDocument;
+  exportDocument: ExportDocument;
   attachments: Attachment[];
 }
 
@@ -53,11 +53,11 @@ async function getDocument(
   context: ServiceContext,
   session: StorageSession,
   request: ExportRequest,
-): Promise<{summary: ExportSummary; document: ExportDocument}> {
+): Promise<{summary: ExportSummary; exportDocument: ExportDocument}> {
   const summary = await getExportSummary(context, session, request);
   const {file, selectedLedger, statements} = summary;
   const {dateFormat} = await getSettings(context, session.repository);
-  const document = {
+  const exportDocument = {
     ...request.presentation,
     fileName: file.name,
     subject: request.presentation.wording.formatSubject(
@@ -69,7 +69,7 @@ async function getDocument(
     dateFormat,
     exportDate: getToday(context),
   };
-  return {summary, document};
+  return {summary, exportDocument};
 }
 
 function createAttachment(
@@ -114,7 +114,11 @@ function writeCsvFiles(
 ): Promise<WrittenExport> {
   const {storage, fileSystem} = context;
   return storage.runRead(async session => {
-    const {summary, document} = await getDocument(context, session, request);
+    const {summary, exportDocument} = await getDocument(
+      context,
+      session,
+      request,
+    );
     const reportRows = createProgressCounter(
       options,
       countEntries(summary.statements),
@@ -136,7 +140,7 @@ function writeCsvFiles(
       });
       attachments.push(attachment);
     }
-    return {document, attachments};
+    return {exportDocument, attachments};
   });
 }
 
@@ -146,7 +150,11 @@ function readPdfSections(
   options: TaskOptions,
 ) {
   return context.storage.runRead(async session => {
-    const {summary, document} = await getDocument(context, session, request);
+    const {summary, exportDocument} = await getDocument(
+      context,
+      session,
+      request,
+    );
     const rowCount = countEntries(summary.statements);
     if (exceedsRowLimit('pdf', summary.statements)) {
       throw new PdfRowLimitError(
@@ -169,7 +177,7 @@ function readPdfSections(
       });
       sections.push(section);
     }
-    return {summary, document, sections, reportRows};
+    return {summary, exportDocument, sections, reportRows};
   });
 }
 
@@ -180,13 +188,18 @@ async function writePdfFile(
   outputDirectory: string,
   options: WriteOptions,
 ): Promise<WrittenExport> {
-  const {summary, document, sections, reportRows} = await readPdfSections(
+  const {summary, exportDocument, sections, reportRows} = await readPdfSections(
     context,
     request,
     options,
   );
   const paperSize = getPaperSize(context.locale.regionCode);
-  const html = await buildPdfMarkup(document, sections, paperSize, reportRows);
+  const html = await buildPdfMarkup(
+    exportDocument,
+    sections,
+    paperSize,
+    reportRows,
+  );
   const attachment = createAttachment(
     summary,
     summary.selectedLedger,
@@ -201,7 +214,7 @@ async function writePdfFile(
     paperSize,
     outputPath: attachment.path,
   });
-  return {document, attachments: [attachment]};
+  return {exportDocument, attachments: [attachment]};
 }
 
 /** One PDF with a section for each ledger, or one CSV for each ledger. */

@@ -93,7 +93,7 @@ export async function exportLedgers(
   let finalDestination = destination;
   const outcome = await runInTemporaryDirectory(context, async directory => {
     const writeFiles = FILE_WRITERS[request.format];
-    const {document, attachments} = await writeFiles(
+    const {exportDocument, attachments} = await writeFiles(
       context,
       request,
       directory,
@@ -102,8 +102,8 @@ export async function exportLedgers(
     await reportProgress(options, 1);
     options.onDeliveryStart?.();
     const message = {
-      subject: document.subject,
-      body: buildMailBody(document),
+      subject: exportDocument.subject,
+      body: buildMailBody(exportDocument),
       attachments,
     };
     const result = await deliverMessage(context, message, destination, options);

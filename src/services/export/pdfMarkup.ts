@@ -17,14 +17,19 @@ export interface PdfSection {
 
 /** Awaits `reportRows` after each chunk of work, with the number of rows that the chunk finished. */
 export async function buildPdfMarkup(
-  document: ExportDocument,
+  exportDocument: ExportDocument,
   sections: readonly PdfSection[],
   paperSize: PaperSize,
   reportRows: (rowCount: number) => Promise<void>,
 ): Promise<string> {
   const pageContents = [];
   for (const {statement, rowChunks, extents} of sections) {
-    const paginator = createPaginator(document, statement, extents, paperSize);
+    const paginator = createPaginator(
+      exportDocument,
+      statement,
+      extents,
+      paperSize,
+    );
     for (const rows of rowChunks) {
       paginator.addRows(rows);
       await reportRows(rows.length);
@@ -36,11 +41,16 @@ export async function buildPdfMarkup(
   const pages = [];
   for (const contentHtml of pageContents) {
     pages.push(
-      renderPage(document, contentHtml, pages.length + 1, pageContents.length),
+      renderPage(
+        exportDocument,
+        contentHtml,
+        pages.length + 1,
+        pageContents.length,
+      ),
     );
     if (pages.length % PAGES_PER_CHUNK === 0) {
       await reportRows(0);
     }
   }
-  return renderDocument(document, paperSize, pages);
+  return renderDocument(exportDocument, paperSize, pages);
 }

@@ -77,17 +77,22 @@ function renderSummary(
 
 /** The top of a ledger's first page: title, ledger, range and the four figures. */
 export function renderFirstHeader(
-  document: ExportDocument,
+  exportDocument: ExportDocument,
   statement: LedgerStatement,
   contentWidth: number,
 ): Block {
-  const {fileName, wording} = document;
+  const {fileName, wording} = exportDocument;
   const titleHeight =
     estimateBoldLineCount(fileName, contentWidth / TITLE.fontSize) *
     TITLE.lineHeight;
   const headingText = wording.formatLedgerHeading(statement.ledger);
-  const heading = renderHeading(document, statement, headingText, contentWidth);
-  const summary = renderSummary(document, statement, contentWidth);
+  const heading = renderHeading(
+    exportDocument,
+    statement,
+    headingText,
+    contentWidth,
+  );
+  const summary = renderSummary(exportDocument, statement, contentWidth);
   return {
     html: `<h1>${escapeHtml(fileName)}</h1>${heading.html}${summary.html}`,
     height: titleHeight + heading.height + summary.height,
@@ -96,12 +101,12 @@ export function renderFirstHeader(
 
 /** The top of a ledger's later pages, which identifies a loose sheet. */
 export function renderContinuationHeader(
-  document: ExportDocument,
+  exportDocument: ExportDocument,
   statement: LedgerStatement,
   contentWidth: number,
 ): Block {
-  const headingText = `${document.fileName} · ${document.wording.formatLedgerHeading(statement.ledger)}`;
-  return renderHeading(document, statement, headingText, contentWidth);
+  const headingText = `${exportDocument.fileName} · ${exportDocument.wording.formatLedgerHeading(statement.ledger)}`;
+  return renderHeading(exportDocument, statement, headingText, contentWidth);
 }
 
 export function renderClosingBalance(

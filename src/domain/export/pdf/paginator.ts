@@ -35,41 +35,46 @@ interface Paginator {
 
 /** Precondition: `extents` cover every row of `statement`. */
 export function createPaginator(
-  document: ExportDocument,
+  exportDocument: ExportDocument,
   statement: LedgerStatement,
   extents: RowExtents,
   paperSize: PaperSize,
 ): Paginator {
-  const {labels} = document.wording;
+  const {labels} = exportDocument.wording;
   const {width, height} = getContentSize(paperSize);
-  const layout = calculateTableLayout(document, statement, extents, width);
+  const layout = calculateTableLayout(
+    exportDocument,
+    statement,
+    extents,
+    width,
+  );
   const continuationHeader = renderContinuationHeader(
-    document,
+    exportDocument,
     statement,
     width,
   );
-  const closingBalance = renderClosingBalance(document, statement);
+  const closingBalance = renderClosingBalance(exportDocument, statement);
   const totalsHeight = getRowHeight(layout) + closingBalance.height;
   const availableHeight = height - SPARE_HEIGHT - getTableHeaderHeight(layout);
   const lastRowNumber =
     statement.startPosition.rowNumber + statement.entryCount;
 
   const pages: string[] = [];
-  let header = renderFirstHeader(document, statement, width);
+  let header = renderFirstHeader(exportDocument, statement, width);
   let rowMarkups =
     statement.entryCount === 0 ? [renderNoteRow(labels.noEntries)] : [];
   let usedHeight = header.height;
   let previousRow: LedgerRow | undefined;
 
   const renderContent = () =>
-    header.html + renderTable(document, layout, rowMarkups.join(''));
+    header.html + renderTable(exportDocument, layout, rowMarkups.join(''));
 
   function startNextPage(balanceMinor: number) {
     pages.push(renderContent());
     const balanceHtml = renderAmount(
       balanceMinor,
       layout.currency,
-      document.locale,
+      exportDocument.locale,
     );
     header = continuationHeader;
     rowMarkups = [renderNoteRow(labels.broughtForward, balanceHtml)];
@@ -77,7 +82,7 @@ export function createPaginator(
   }
 
   function addRow(row: LedgerRow) {
-    const entry = renderEntry(document, layout, row);
+    const entry = renderEntry(exportDocument, layout, row);
     // The totals stay on the page of the last entry.
     const requiredHeight =
       entry.height + (row.rowNumber === lastRowNumber ? totalsHeight : 0);
@@ -92,7 +97,7 @@ export function createPaginator(
   return {
     addRows: rows => rows.forEach(addRow),
     finishPages() {
-      rowMarkups.push(renderTotalsRow(document, layout, statement));
+      rowMarkups.push(renderTotalsRow(exportDocument, layout, statement));
       return [...pages, renderContent() + closingBalance.html];
     },
   };

@@ -149,16 +149,22 @@ function fitColumns(
 
 /** Amounts and dates never wrap; the three text columns share what is left of `tableWidth`. */
 export function calculateTableLayout(
-  document: ExportDocument,
+  exportDocument: ExportDocument,
   statement: LedgerStatement,
   extents: RowExtents,
   tableWidth: number,
 ): TableLayout {
   const currency = getCurrency(statement.ledger.currency);
-  const layout = fitColumns(document, statement, extents, tableWidth, currency);
+  const layout = fitColumns(
+    exportDocument,
+    statement,
+    extents,
+    tableWidth,
+    currency,
+  );
   return layout.fontSize >= MIN_FONT_SIZE_WITH_SYMBOL
     ? layout
-    : fitColumns(document, statement, extents, tableWidth, {
+    : fitColumns(exportDocument, statement, extents, tableWidth, {
         ...currency,
         symbol: '',
       });
