@@ -54,6 +54,7 @@ export function SummaryCard({
           </Text>
           {onlyStatement && (
             <MoneyText
+              isTabular={false}
               size="small"
               amountMinor={onlyStatement.closingBalanceMinor}
               currency={onlyStatement.ledger.currency}
