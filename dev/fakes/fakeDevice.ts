@@ -1,3 +1,4 @@
+import {v7} from 'uuid';
 import {version} from '../../package.json';
 import {openSqliteStorage} from '../../src/database/openSqliteStorage';
 import type {DeviceLocale} from '../../src/domain/locale';
@@ -43,7 +44,7 @@ export function createFakeDevice(driver: SqlDriver) {
     locale: US_LOCALE,
     appVersion: version,
     getCurrentTime: () => new Date(),
-    generateId: (): string => crypto.randomUUID(),
+    generateId: (): string => v7(),
   } satisfies Dependencies;
 
   /** The document picker takes its next choice from `filesToPick`, and cancels when that is empty. */
