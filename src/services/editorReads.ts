@@ -15,20 +15,24 @@ export interface EditorRecords {
   ledger: Ledger;
   /** The other ledgers of the file, with which a transfer is possible. */
   otherLedgers: Ledger[];
-  /** The other side, when the edited or duplicated entry is a transfer. */
+  /** The edited or duplicated entry, as it is stored now. */
+  entry: Entry | undefined;
+  /** The other side, when that entry is a transfer. */
   counterpart: Entry | undefined;
 }
 
 export function readEditorRecords(
   context: ServiceContext,
-  {ledgerId, entry}: {ledgerId: string; entry?: Entry},
+  {ledgerId, entryId}: {ledgerId: string; entryId?: string},
 ): Promise<EditorRecords> {
   return context.storage.runRead(async ({repository}) => {
     const ledger = await getLedger(repository, ledgerId);
     const fileLedgers = await repository.listLedgers(ledger.fileId);
+    const entry = entryId ? await repository.findEntry(entryId) : undefined;
     return {
       ledger,
       otherLedgers: fileLedgers.filter(({id}) => id !== ledgerId),
+      entry,
       counterpart: entry && (await repository.findCounterpart(entry)),
     };
   });

@@ -4,10 +4,16 @@ import {
   getCellInput,
   listBalances,
   listDescriptions,
+  runRowAction,
   sendCellEvent,
   typeInCell,
 } from '../support/ledgerScreen';
-import {pressButton, pressByRole, renderLedger} from '../support/renderApp';
+import {
+  pressButton,
+  pressByRole,
+  renderLedger,
+  runAndSettle,
+} from '../support/renderApp';
 import {buildEntry, listStoredEntries} from '../support/testDevice';
 import {TABLET_LANDSCAPE} from '../support/windowSize';
 
@@ -79,6 +85,19 @@ test('switching tabs commits the open cell', async () => {
   await pressByRole('tab', 'Ledger 2');
 
   expect((await listEntries())[0].description).toBe('Bank');
+});
+
+test('the editor starts from a cell that was committed as the row menu opened', async () => {
+  await typeInCell('Description, ATM', 'Bank');
+  const {onBlur} = getCellInput().props;
+  await runRowAction(1, 'menu');
+  await runAndSettle(onBlur);
+
+  await pressButton('Edit');
+
+  expect(screen.getByLabelText('Payee or description')).toHaveDisplayValue(
+    'Bank',
+  );
 });
 
 test('an invalid value keeps the cell open with its message', async () => {

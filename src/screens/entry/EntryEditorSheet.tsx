@@ -15,7 +15,7 @@ export function EntryEditorSheet({
   const {mode, entry} = formProps.request;
   const records = useRead(
     readEditorRecords,
-    useMemo(() => ({ledgerId, entry}), [ledgerId, entry]),
+    useMemo(() => ({ledgerId, entryId: entry?.id}), [ledgerId, entry]),
   );
 
   if (records.hasFailed) {

@@ -39,7 +39,8 @@ export function findCounterpartLedger(
 }
 
 function getInitialFields(
-  {mode, entry, fields}: EditorRequest,
+  {mode, fields}: EditorRequest,
+  {entry}: EditorRecords,
   today: IsoDate,
 ): EntryFields {
   if (!entry) {
@@ -64,7 +65,7 @@ export function getInitialValues(
 ): EntryFormValues {
   const {ledger, counterpart} = records;
   const {amountMinor, ...fields} = normalizeEntryFields(
-    getInitialFields(request, today),
+    getInitialFields(request, records, today),
   );
   const counterpartLedger = findCounterpartLedger(
     records,

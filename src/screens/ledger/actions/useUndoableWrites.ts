@@ -50,7 +50,7 @@ export function useUndoableWrites({
     return runWrite(async context => {
       const {ledger, counterpart} = await readEditorRecords(context, {
         ledgerId: entry.ledgerId,
-        entry,
+        entryId: entry.id,
       });
       const summary = t('ledger.row.deleteMessage', {
         description: entry.description,
