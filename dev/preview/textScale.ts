@@ -18,6 +18,10 @@ function scaleRule(rule: CSSRule | undefined, scale: number) {
 export function emulateTextScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = name => ({...getDimensions(name), fontScale});
+  // A resize passes new dimensions to the listeners, of which this is the first.
+  Dimensions.addEventListener('change', ({window}) => {
+    window.fontScale = fontScale;
+  });
 
   for (const styleSheet of document.styleSheets) {
     Array.from(styleSheet.cssRules).forEach(rule => scaleRule(rule, fontScale));

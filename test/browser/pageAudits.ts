@@ -88,6 +88,8 @@ export function recordPageProblems(page, baseURL) {
     'console',
     message =>
       ['error', 'warning'].includes(message.type()) &&
+      // React logs the error that the recovery scenes provoke.
+      !message.text().startsWith('UnusableDatabaseError') &&
       problems.push(`console: ${message.text()}`),
   );
   page.on(
