@@ -1,69 +1,17 @@
 import {screen} from '@testing-library/react-native';
-import {getRow, listDescriptions, listRows} from '../support/ledgerScreen';
+import {getRow, listDescriptions} from '../support/ledgerScreen';
 import {
   fillField,
   pressButton,
   pressByRole,
   pressElement,
-  renderLedger,
 } from '../support/renderApp';
-import {buildEntry} from '../support/testDevice';
 import {loadChartRenderer} from './chartRendererLoader';
+import {getButton, openReports, savePayment} from './reportsScreen';
 
 jest.mock('../../src/screens/reports/charts/loadChartRenderer', () =>
   require('./chartRendererLoader'),
 );
-
-const ENTRIES = [
-  {
-    date: '2027-02-01',
-    description: 'Old rent',
-    category: 'Rent',
-    amountMinor: 5000,
-  },
-  {
-    date: '2027-03-02',
-    description: 'Invoice',
-    category: 'Clients',
-    type: 'deposit',
-    amountMinor: 90_000,
-  },
-  {
-    date: '2027-03-05',
-    description: 'Studio',
-    category: 'Rent',
-    amountMinor: 30_000,
-  },
-  {date: '2027-03-05', description: 'Parking', amountMinor: 10_000},
-  {
-    date: '2027-03-09',
-    description: 'To Savings',
-    type: 'withdrawal',
-    amountMinor: 20_000,
-    transferId: 'pair',
-  },
-];
-
-async function openReports(entries = ENTRIES) {
-  const seeded = await renderLedger([
-    {openingBalanceMinor: 10_000, entries: entries.map(buildEntry)},
-  ]);
-  await pressButton('Reports');
-  return seeded;
-}
-
-async function openCalendar(entries = ENTRIES) {
-  await openReports(entries);
-  await pressByRole('tab', 'Calendar');
-}
-
-async function savePayment() {
-  await fillField('Amount', '12');
-  await fillField('Payee or description', 'Stamps');
-  await pressButton('Save');
-}
-
-const getButton = name => screen.getByRole('button', {name});
 
 describe('Overview', () => {
   test.each([
@@ -213,67 +161,5 @@ describe('charts', () => {
     await openReports();
 
     expect(screen.getByText("Couldn't draw this chart.")).toBeOnTheScreen();
-  });
-});
-
-describe('Calendar', () => {
-  test('a day shows its rounded net, and reads the exact one', async () => {
-    await openCalendar([
-      {amountMinor: 145_025},
-      {type: 'deposit', amountMinor: 100},
-    ]);
-
-    expect(
-      getButton('Thursday, March 18, 2 entries, net −$1,449.25'),
-    ).toHaveTextContent('18−1,449');
-  });
-
-  test('the selected day lists its rows with their balances', async () => {
-    await openCalendar();
-
-    await pressButton(/^Friday, March 5,/);
-
-    expect(listRows()).toMatchObject([
-      {description: 'Studio', balance: '$650.00'},
-      {description: 'Parking', balance: '$550.00'},
-    ]);
-  });
-
-  test('a day names the part of its net that is transfers', async () => {
-    await openCalendar();
-
-    await pressButton(/^Tuesday, March 9,/);
-
-    expect(
-      screen.getByText('Includes transfers of −$200.00'),
-    ).toBeOnTheScreen();
-  });
-
-  test('Add entry saves on the selected day', async () => {
-    await openCalendar();
-    await pressButton('Sunday, March 7, no entries');
-
-    await pressButton('Add entry');
-    await savePayment();
-
-    expect(
-      getButton('Sunday, March 7, 1 entry, net −$12.00'),
-    ).toBeOnTheScreen();
-  });
-
-  test('another month selects its first day', async () => {
-    await openCalendar();
-
-    await pressButton('Previous month');
-
-    expect(listDescriptions()).toEqual(['Old rent']);
-  });
-
-  test('a long day opens in a full list', async () => {
-    await openCalendar(Array(13).fill({}));
-
-    await pressButton('Show all 13 entries');
-
-    expect(screen.getByText('Mar 18, 2027 · 13 entries')).toBeOnTheScreen();
   });
 });
