@@ -20,7 +20,7 @@ import {countLetters} from './words';
 /** A whole row in one cell, as when its delimiter differs from the file's. */
 const UNSPLIT_ROW = /^\d+[-/.]\w+[-/.]\d+"?[,;\t|].*\d/;
 
-export interface ClassifiedRecords {
+interface ClassifiedRecords {
   /** In file order. */
   rows: ImportRow[];
   errors: RowError[];
