@@ -80,6 +80,15 @@ export function createSearchQueries(
       return countRowsInMonth(summaries, month) - (row?.remainingCount ?? 0);
     },
 
+    async hasMemos(criteria) {
+      const {sql, parameters} = buildMatchCondition(criteria);
+      const rows = await driver.execute(
+        `SELECT 1 FROM entries WHERE ${sql} AND memo <> '' LIMIT 1`,
+        parameters,
+      );
+      return rows.length > 0;
+    },
+
     async sumIntervals(ledgerId, intervals) {
       if (intervals.length === 0) {
         return [];

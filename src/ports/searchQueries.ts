@@ -36,6 +36,8 @@ export interface SearchQueries {
     criteria: SearchCriteria,
     entry: Entry,
   ): Promise<number | undefined>;
+  /** Whether any match has a memo. */
+  hasMemos(criteria: SearchCriteria): Promise<boolean>;
   /** Returns one sum for each interval, in the same order. */
   sumIntervals(
     ledgerId: string,

@@ -1,6 +1,8 @@
 import {seedFile} from '../../dev/samples/seedFile';
-import {readExportSummary} from '../../src/services/export/exportSummary';
-import {checkForMemos} from '../../src/services/export/memoSearch';
+import {
+  readExportSummary,
+  readHasMemos,
+} from '../../src/services/export/exportSummary';
 import {
   buildEntry,
   createSeededContext,
@@ -184,7 +186,7 @@ describe('mail message', () => {
   });
 });
 
-describe('checkForMemos', () => {
+describe('readHasMemos', () => {
   test.each([
     ['Receipt lost', true],
     ['', false],
@@ -194,14 +196,9 @@ describe('checkForMemos', () => {
       const seeded = await createSeededContext([
         {entries: [...buildEntries(1000), buildEntry({memo})]},
       ]);
-      const {signal} = new AbortController();
 
       expect(
-        await checkForMemos(
-          seeded.context,
-          await readStatements(seeded),
-          signal,
-        ),
+        await readHasMemos(seeded.context, await readStatements(seeded)),
       ).toBe(expectedResult);
     },
   );

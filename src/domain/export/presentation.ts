@@ -1,18 +1,6 @@
 /** The translated text and theme colors of an export, which its caller supplies. All text is plain, not markup. */
+import type {Column} from '../columns';
 import type {Ledger} from '../model';
-
-export const PDF_COLUMNS = [
-  'rowNumber',
-  'date',
-  'reference',
-  'description',
-  'category',
-  'payment',
-  'deposit',
-  'cleared',
-  'balance',
-] as const;
-export type PdfColumn = (typeof PDF_COLUMNS)[number];
 
 type PdfLabel =
   | 'openingBalance'
@@ -38,7 +26,7 @@ export type PdfColors = Record<
 >;
 
 export interface ExportWording {
-  columnHeadings: Record<PdfColumn, string>;
+  columnHeadings: Record<Column, string>;
   labels: Record<PdfLabel, string>;
   /** Without `ledgerName`, the subject is that of all ledgers. */
   formatSubject(fileName: string, ledgerName?: string): string;

@@ -21,7 +21,7 @@ export const ledger = {
     settingsShort: 'Ledger',
   },
   column: {
-    number: '#',
+    rowNumber: '#',
     date: 'Date',
     dateInYear: 'Date {{year}}',
     reference: 'Check/Ref no.',

@@ -18,7 +18,10 @@ import {
   type ExportScope,
 } from '../../domain/export/statement';
 import {EXPORT_FORMATS, type ExportFormat} from '../../domain/model';
-import {readExportSummary} from '../../services/export/exportSummary';
+import {
+  readExportSummary,
+  readHasMemos,
+} from '../../services/export/exportSummary';
 import {useSetting} from '../../store/store';
 import {ExportActions} from './ExportActions';
 import {NoticeActions, NoticeBanner} from './ExportNoticeView';
@@ -26,7 +29,6 @@ import {ExportProgressDialog} from './ExportProgressDialog';
 import {FORMAT_ICONS} from './formatIcons';
 import {SummaryCard} from './SummaryCard';
 import {useExport} from './useExport';
-import {useHasMemos} from './useHasMemos';
 
 export function ExportSheet({
   ledgerId,
@@ -46,9 +48,10 @@ export function ExportSheet({
   );
   const summaryState = useRead(readExportSummary, selection);
   const summary = summaryState.data;
-  const omitsMemos = useHasMemos(
+  const omitsMemos = useRead(
+    readHasMemos,
     format === 'csv' ? summary?.statements : undefined,
-  );
+  ).data;
   const {stage, progress, notice, dismissNotice, startExport, cancelExport} =
     useExport(selection, format, onClose);
 

@@ -10,7 +10,7 @@ import {
   StorageFullError,
   UnusableDatabaseError,
 } from '../../ports/storageErrors';
-import {PdfRowLimitError} from '../../services/export/exportFiles';
+import {PdfRowLimitError} from '../../services/export/writePdfFile';
 import {
   exportLedgers,
   type ExportDestination,

@@ -10,11 +10,11 @@ import type {ServiceContext} from '../serviceContext';
 import {readSettings, updateSettings} from '../settings';
 import {reportProgress} from '../tasks';
 import {runInTemporaryDirectory} from '../temporaryFiles';
-import {
-  FILE_WRITERS,
-  type ExportRequest,
-  type WriteOptions,
-} from './exportFiles';
+import type {ExportRequest, WriteOptions} from './exportFiles';
+import {writeCsvFiles} from './writeCsvFiles';
+import {writePdfFile} from './writePdfFile';
+
+const FILE_WRITERS = {pdf: writePdfFile, csv: writeCsvFiles};
 
 export type ExportDestination = 'mail' | 'share' | 'save';
 

@@ -104,3 +104,17 @@ export function readExportSummary(
     getExportSummary(context, session, selection),
   );
 }
+
+export function readHasMemos(
+  context: ServiceContext,
+  statements: readonly LedgerStatement[] = [],
+): Promise<boolean> {
+  return context.storage.runRead(async ({searchQueries}) => {
+    for (const {ledger, range} of statements) {
+      if (await searchQueries.hasMemos({ledgerId: ledger.id, range})) {
+        return true;
+      }
+    }
+    return false;
+  });
+}

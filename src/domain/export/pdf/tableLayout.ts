@@ -4,7 +4,7 @@ import {getCurrency, type Currency} from '../../currencies';
 import {formatDate} from '../../dateFormatting';
 import {formatMoney} from '../../money';
 import type {ExportDocument} from '../exportDocument';
-import {PDF_COLUMNS, type PdfColumn} from '../presentation';
+import {COLUMNS, type Column} from '../../columns';
 import type {LedgerStatement} from '../statement';
 import {CELL, MIN_FONT_SIZE} from './pageStyles';
 import {estimateBoldWidth, estimateTextWidth} from './textMetrics';
@@ -44,7 +44,7 @@ export interface TableLayout {
   fontSize: number;
   lineHeight: number;
   /** In em, without cell padding. */
-  columnWidths: Record<PdfColumn, number>;
+  columnWidths: Record<Column, number>;
   /** In em. A memo spans from the description column to the last. */
   memoWidth: number;
   /** The ledger's currency, with an empty symbol where the table omits it. */
@@ -85,7 +85,7 @@ function fitColumns(
 ): TableLayout {
   const measureAmount = (amountMinor: number) =>
     estimateBoldWidth(formatMoney(amountMinor, currency, locale));
-  const fitHeading = (column: PdfColumn, ...cellWidths: number[]) =>
+  const fitHeading = (column: Column, ...cellWidths: number[]) =>
     Math.max(estimateBoldWidth(wording.columnHeadings[column]), ...cellWidths);
 
   const lastRowNumber =
@@ -112,7 +112,7 @@ function fitColumns(
   const unwrappedWidth = Object.values(unwrappedWidths).reduce(
     (sum, width) => sum + width,
   );
-  const innerWidth = tableWidth - PDF_COLUMNS.length * 2 * CELL.paddingX;
+  const innerWidth = tableWidth - COLUMNS.length * 2 * CELL.paddingX;
   const fontSize = Math.max(
     MIN_FONT_SIZE,
     Math.min(

@@ -2,7 +2,7 @@
 import type {LedgerRow} from '../../balances';
 import {formatDate} from '../../dateFormatting';
 import type {ExportDocument} from '../exportDocument';
-import {PDF_COLUMNS, type PdfColumn} from '../presentation';
+import {COLUMNS, type Column} from '../../columns';
 import type {LedgerStatement} from '../statement';
 import {escapeHtml, renderAmount, type Block} from './html';
 import {CELL, SUMMARY} from './pageStyles';
@@ -23,7 +23,7 @@ export function getTableHeaderHeight(layout: TableLayout): number {
   return SUMMARY.margin + getRowHeight(layout);
 }
 
-function renderCell(column: PdfColumn, html: string): string {
+function renderCell(column: Column, html: string): string {
   return `<td class="${column}">${html}</td>`;
 }
 
@@ -119,7 +119,7 @@ export function renderTable(
   {fontSize, lineHeight, columnWidths}: TableLayout,
   rowsHtml: string,
 ): string {
-  const headings = PDF_COLUMNS.map(column => {
+  const headings = COLUMNS.map(column => {
     // The description column has no width of its own, and so takes the remainder.
     const style =
       column === 'description'

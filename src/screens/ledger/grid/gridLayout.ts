@@ -1,4 +1,5 @@
 /** Sizes the rows and columns from the window and the ledger's largest figures, so that every row has one height. */
+import type {Column} from '../../../domain/columns';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {
   estimateTextWidth,
@@ -6,19 +7,6 @@ import {
   TEXT_METRICS,
   type TextSize,
 } from '../../../theme/typography';
-
-export const COLUMNS = [
-  'number',
-  'date',
-  'reference',
-  'description',
-  'category',
-  'payment',
-  'deposit',
-  'cleared',
-  'balance',
-] as const;
-export type Column = (typeof COLUMNS)[number];
 
 export const CARD_GAP = 12;
 
@@ -119,7 +107,7 @@ export function calculateTableLayout(
     const measureAmountCell = (text: string) =>
       Math.max(measureCell(text), measureCell('$0,000.00'));
     const fixedWidths = {
-      number: Math.max(measureCell(texts.rowNumber), MIN_TOUCH_SIZE),
+      rowNumber: Math.max(measureCell(texts.rowNumber), MIN_TOUCH_SIZE),
       date: Math.max(
         measureCell(hasShortDates ? texts.shortDate : texts.date),
         MIN_DATE_WIDTH * fontScale,

@@ -3,10 +3,11 @@ import {View} from 'react-native';
 import {useLayout} from '../../../../components/layout/useLayout';
 import {MoneyText} from '../../../../components/MoneyText';
 import {Text} from '../../../../components/Text';
+import {COLUMNS} from '../../../../domain/columns';
 import type {LedgerView} from '../../../../services/ledgerView';
 import {MIN_TOUCH_SIZE} from '../../../../theme/metrics';
 import {createStyles} from '../../../../theme/theme';
-import {COLUMNS, type TableLayout} from '../gridLayout';
+import type {TableLayout} from '../gridLayout';
 import {MonthButton, type MonthButtonProps} from '../MonthButton';
 import {useCellStyle} from './cellStyles';
 

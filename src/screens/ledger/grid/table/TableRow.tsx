@@ -8,12 +8,13 @@ import {
   getAmountColumn,
   type EditableColumn,
 } from '../../../../domain/cellEdits';
+import type {Column} from '../../../../domain/columns';
 import type {Entry} from '../../../../domain/model';
 import type {ColorName} from '../../../../theme/colors';
 import {createStyles} from '../../../../theme/theme';
 import {ClearedCheckbox} from '../ClearedCheckbox';
 import {EntryDescription} from '../EntryDescription';
-import type {Column, TableLayout} from '../gridLayout';
+import type {TableLayout} from '../gridLayout';
 import {areRowPropsEqual, type RowProps} from '../gridProps';
 import {SwipeRow, type SwipeProps} from '../SwipeRow';
 import {useRowAccessibility} from '../useRowAccessibility';
@@ -103,7 +104,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
           {height: layout.rowHeight},
         ]}>
         <Pressable
-          {...getButtonProps('number', '')}
+          {...getButtonProps('rowNumber', '')}
           {...accessibilityProps}
           onPress={() => commands.openMenu(row)}>
           {renderText(String(row.rowNumber), 'accent')}

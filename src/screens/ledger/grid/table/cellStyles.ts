@@ -1,9 +1,10 @@
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {Column} from '../../../../domain/columns';
 import {createStyles} from '../../../../theme/theme';
-import type {Column, TableLayout} from '../gridLayout';
+import type {TableLayout} from '../gridLayout';
 
 const ALIGNMENTS = {
-  number: 'end',
+  rowNumber: 'end',
   date: 'start',
   reference: 'start',
   description: 'start',
@@ -23,7 +24,7 @@ export function useCellStyle({
   return column => [
     styles.cell,
     styles[ALIGNMENTS[column]],
-    column !== 'number' && styles.bordered,
+    column !== 'rowNumber' && styles.bordered,
     {width: columnWidths[column], paddingHorizontal: cellPadding},
   ];
 }
