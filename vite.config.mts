@@ -17,7 +17,9 @@ function createWorkletsPlugin(): Plugin {
           babelrc: false,
           configFile: false,
           sourceMaps: true,
-          parserOpts: {plugins: ['jsx']},
+          parserOpts: {
+            plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'],
+          },
           plugins: [
             ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
           ],

@@ -2,7 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {findDevelopmentModules} from './developmentModules';
-import {REACT_NATIVE_CLI, runNodeScript} from './runNodeScript';
+import {REACT_NATIVE_CLI, runNodeScript} from '../runNodeScript';
 
 const HERMESC_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',

@@ -1,6 +1,6 @@
 /** Runs the steps of a native build that need no platform SDK: autolinking and codegen. Run from the project root. */
 import {readdirSync, readFileSync, rmSync} from 'node:fs';
-import {REACT_NATIVE_CLI, runNodeScript} from './runNodeScript';
+import {REACT_NATIVE_CLI, runNodeScript} from '../runNodeScript';
 
 type Platform = 'android' | 'ios';
 

@@ -2,12 +2,14 @@ import type {MonthSummary} from '../domain/balances';
 import {ALL_DATES} from '../domain/dates';
 import type {SearchCriteria} from '../ports/searchQueries';
 import type {SqlDriver} from '../ports/sqlDriver';
-import {buildMatchCondition, SIGNED_AMOUNT} from './entrySql';
+import {
+  buildMatchCondition,
+  DEPOSIT_SUM,
+  PAYMENT_SUM,
+  SIGNED_AMOUNT,
+} from './entrySql';
 import {selectJsonObjects} from './sqlStatements';
 
-const DEPOSIT_SUM =
-  "coalesce(sum(amount_minor) FILTER (WHERE type = 'deposit'), 0)";
-const PAYMENT_SUM = `(sum(amount_minor) - ${DEPOSIT_SUM})`;
 /** Most entries of a long ledger are cleared, so summing the others costs less. */
 const UNCLEARED_NET = `coalesce(sum(${SIGNED_AMOUNT}) FILTER (WHERE NOT cleared), 0)`;
 

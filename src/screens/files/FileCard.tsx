@@ -7,6 +7,7 @@ import {useLayout} from '../../components/layout/useLayout';
 import {MoneyText} from '../../components/MoneyText';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useAmountSize} from '../../components/useAmountSize';
 import {useFormatters} from '../../context/FormatProvider';
 import {useToday} from '../../context/TodayProvider';
 import {getCurrency} from '../../domain/currencies';
@@ -18,6 +19,27 @@ interface FileCardProps {
   summary: FileSummary;
   onOpen(): void;
   onOpenMenu(): void;
+}
+
+function CurrencyTotal({
+  currency,
+  balanceMinor,
+}: FileSummary['balances'][number]) {
+  const findAmountSize = useAmountSize(currency);
+  return (
+    <View style={styles.balance}>
+      {getCurrency(currency).symbol !== currency && (
+        <Text size="caption" weight="semibold" color="secondaryText">
+          {currency}
+        </Text>
+      )}
+      <MoneyText
+        amountMinor={balanceMinor}
+        currency={currency}
+        size={findAmountSize([balanceMinor], 'body')}
+      />
+    </View>
+  );
 }
 
 export function FileCard({
@@ -48,7 +70,7 @@ export function FileCard({
         aria-label={[file.name, ...details, ...balanceTexts].join(', ')}
         onPress={onOpen}
         onLongPress={onOpenMenu}
-        style={styles.body}>
+        style={[styles.body, isLargeText && styles.narrowPadding]}>
         {!isLargeText && <IconTile icon="notebook-outline" />}
         <View style={styles.texts}>
           <Text weight="semibold" numberOfLines={2} style={styles.name}>
@@ -59,18 +81,11 @@ export function FileCard({
           </Text>
           <View style={styles.balances}>
             {balances.map(({currency, balanceMinor}) => (
-              <View key={currency} style={styles.balance}>
-                {getCurrency(currency).symbol !== currency && (
-                  <Text size="caption" weight="semibold" color="secondaryText">
-                    {currency}
-                  </Text>
-                )}
-                <MoneyText
-                  amountMinor={balanceMinor}
-                  currency={currency}
-                  size={isLargeText ? 'small' : 'body'}
-                />
-              </View>
+              <CurrencyTotal
+                key={currency}
+                currency={currency}
+                balanceMinor={balanceMinor}
+              />
             ))}
           </View>
         </View>
@@ -89,6 +104,7 @@ export function FileCard({
 const styles = StyleSheet.create({
   card: {flexGrow: 1},
   body: {flexGrow: 1, flexDirection: 'row', gap: 12, padding: 16},
+  narrowPadding: {paddingHorizontal: 12},
   texts: {flex: 1, gap: 2},
   name: {marginRight: MIN_TOUCH_SIZE - 16},
   balances: {

@@ -17,7 +17,7 @@ import {useEntryCommands} from '../ledger/actions/useEntryCommands';
 import {LedgerGrid} from '../ledger/grid/LedgerGrid';
 import {useLedgerView} from '../ledger/useLedgerView';
 import {useReportLayout} from './ReportColumns';
-import {useAmountSize} from './useAmountSize';
+import {useAmountSize} from '../../components/useAmountSize';
 
 /** The entries behind a figure of a report. */
 export interface EntrySelection {

@@ -1,18 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Figure} from '../../../components/Figure';
-import {useLayout} from '../../../components/layout/useLayout';
 import {MoneyText} from '../../../components/MoneyText';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {useAmountSize} from '../../../components/useAmountSize';
 import {useFormatters} from '../../../context/FormatProvider';
 import type {LedgerView} from '../../../services/ledgerView';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
-import {findFittingSize} from '../../../theme/typography';
 import type {ToolbarProps} from './toolbarCommands';
-
-/** The screen's and the card's padding on both sides. */
-const HORIZONTAL_INSET = 60;
 
 export interface HeaderProps extends ToolbarProps {
   view: LedgerView;
@@ -26,15 +22,13 @@ export function CurrentBalance({
   isCompact?: boolean;
 }) {
   const {t} = useTranslation();
-  const {width, fontScale} = useLayout();
   const {formatMoney} = useFormatters();
   const {name, currency} = view.ledger;
   const balance = formatMoney(view.currentBalanceMinor, currency);
-  const size = findFittingSize(
-    balance,
-    [isCompact ? 'title' : 'display', 'title', 'body', 'small'],
-    width - HORIZONTAL_INSET,
-    fontScale,
+  const findAmountSize = useAmountSize(currency);
+  const size = findAmountSize(
+    [view.currentBalanceMinor],
+    isCompact ? 'title' : 'display',
   );
 
   return (

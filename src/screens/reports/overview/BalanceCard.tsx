@@ -14,7 +14,7 @@ import {useChartColors} from '../../../theme/chartColors';
 import {Chart} from '../charts/Chart';
 import {buildStepLineOption} from '../charts/chartOptions';
 import {useAxisStyle} from '../charts/useAxisStyle';
-import {useAmountSize} from '../useAmountSize';
+import {useAmountSize} from '../../../components/useAmountSize';
 import {OverviewCard, type OverviewCardProps} from './OverviewCard';
 
 const CHART_HEIGHT = 148;

@@ -11,7 +11,7 @@ import {Touchable} from '../../../components/Touchable';
 import {negateAmount} from '../../../domain/money';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {createStyles} from '../../../theme/theme';
-import {useAmountSize} from '../useAmountSize';
+import {useAmountSize} from '../../../components/useAmountSize';
 import type {OverviewCardProps} from './OverviewCard';
 
 const CHEVRON_SIZE = 20;

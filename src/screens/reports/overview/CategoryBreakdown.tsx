@@ -16,7 +16,7 @@ import {estimateTextWidth, findFittingSize} from '../../../theme/typography';
 import {Chart} from '../charts/Chart';
 import {buildDonutOption, DONUT_HOLE_RATIO} from '../charts/chartOptions';
 import {useReportLayout} from '../ReportColumns';
-import {useAmountSize} from '../useAmountSize';
+import {useAmountSize} from '../../../components/useAmountSize';
 import {useRoundedMoney} from '../useRoundedMoney';
 import {CategoryRow, type CategorySlice} from './CategoryRow';
 import type {OverviewCardProps} from './OverviewCard';

@@ -14,7 +14,7 @@ import {createStyles} from '../../../theme/theme';
 import {Chart} from '../charts/Chart';
 import {buildBarOption} from '../charts/chartOptions';
 import {useAxisStyle} from '../charts/useAxisStyle';
-import {useAmountSize} from '../useAmountSize';
+import {useAmountSize} from '../../../components/useAmountSize';
 import {ColorSwatch} from './ColorSwatch';
 import {OverviewCard, type OverviewCardProps} from './OverviewCard';
 
