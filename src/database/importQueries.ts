@@ -14,16 +14,23 @@ export function createImportQueries(driver: SqlDriver): ImportQueries {
       return rows.map(row => row.fingerprint);
     },
 
-    listMatchCandidates: ({ledgerId, range, marginDayCount, amountsMinor}) =>
+    listMatchCandidates: ({
+      ledgerId,
+      range,
+      marginDayCount,
+      amountsMinor,
+      includesFingerprinted,
+    }) =>
       selectEntries(
         driver,
         `WHERE ledger_id = ? AND amount_minor IN (SELECT value FROM json_each(?))
-          AND import_fingerprint IS NULL
+          AND (? OR import_fingerprint IS NULL)
           AND (date BETWEEN date(?, ?) AND date(?, ?) OR reference <> '' OR description LIKE 'ch%')
         ORDER BY ${ORDER_COLUMNS}`,
         [
           ledgerId,
           JSON.stringify(amountsMinor),
+          Number(includesFingerprinted),
           range.startDate,
           `-${marginDayCount} days`,
           range.endDate,

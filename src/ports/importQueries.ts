@@ -7,6 +7,7 @@ interface CandidateCriteria {
   /** Extends `range` at both ends. */
   marginDayCount: number;
   amountsMinor: readonly number[];
+  includesFingerprinted: boolean;
 }
 
 export type PayeeCategory = Pick<
@@ -18,8 +19,8 @@ export interface ImportQueries {
   /** Lists the stored fingerprints of the bank rows dated in `range`, whatever the dates of their entries. */
   listFingerprints(ledgerId: string, range: DateRange): Promise<string[]>;
   /**
-   * Lists, in ledger order, the entries without a fingerprint that have one of
-   * the amounts and either a date in the range or a possible check number.
+   * Lists, in ledger order, the entries that have one of the amounts and
+   * either a date in the range or a possible check number.
    */
   listMatchCandidates(criteria: CandidateCriteria): Promise<Entry[]>;
   /** Lists the latest categorized entry of each description and bank text, oldest first. */

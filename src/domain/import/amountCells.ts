@@ -12,6 +12,7 @@ const MINUS_SIGNS = /[−‐‒–—▲△]/g;
 const DIRECTION_CONTROLS = /[\u200b\u200e\u200f\u202a-\u202e]/g;
 /** As in "120,-" and "120.–", which are whole amounts and not negative. */
 const ZERO_FRACTION_DASH = /(\d)[.,]-{1,2}(?!\d)/;
+const CURRENCY_CODE = /[A-Z]{3}/;
 const CURRENCY_SYMBOLS =
   /(?:\b[A-Z]{1,2})?\$|[¢£¥฿\u20a0-\u20c0円元원\\]|\bR(?= ?-?\d)|S\/\.?|\b(?:[Kk]r|Rs|Rp|RM|S?Fr|Ft|TL|lei)(?![a-z])\.?|zł|Kč|(?:руб|грн|лв)\.?/g;
 const DEBIT_AFFIX = /^(?:-|\(-?\)|-?(?:dr|db|d|s|af|debit)\.?|\(dr\))$/i;
@@ -47,6 +48,11 @@ export function fitsDecimalMark(
   return NUMBER_PATTERNS[mark].test(numberText);
 }
 
+export function findCurrencyCode(cell: string): string | undefined {
+  const code = CURRENCY_CODE.exec(cell)?.[0];
+  return code && isCurrencyCode(code) ? code : undefined;
+}
+
 export function splitAmount(cell: string): AmountParts | undefined {
   if (PLAIN_AMOUNT.test(cell)) {
     return cell.startsWith('-')
@@ -61,7 +67,7 @@ export function splitAmount(cell: string): AmountParts | undefined {
     .replace(MINUS_SIGNS, '-')
     .replaceAll('’', "'")
     .replace(ZERO_FRACTION_DASH, '$1')
-    .replace(/[A-Z]{3}/, code => (isCurrencyCode(code) ? '' : code))
+    .replace(CURRENCY_CODE, code => (isCurrencyCode(code) ? '' : code))
     .replace(CURRENCY_SYMBOLS, '');
   const [, prefix = '', numberText, suffix = ''] =
     AFFIXED_AMOUNT.exec(text) ?? [];

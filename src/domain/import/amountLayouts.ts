@@ -1,6 +1,7 @@
 /** Lists the ways in which a table's columns may hold the amount, most likely first. */
 import type {Currency} from '../currencies';
 import {isNonzeroAmount} from './amountCells';
+import {areMarkersAmbiguous} from './cellWords';
 import {findMaximum} from './collections';
 import {
   excludeByHeading,
@@ -47,9 +48,11 @@ function listSingleColumnLayouts(
   profiles: ColumnProfile[],
   isCertain: boolean,
 ): AmountLayout[] {
-  return listMarkerCandidates(amount, profiles).map(marker => ({
+  const markers = listMarkerCandidates(amount, profiles);
+  const isAmbiguous = areMarkersAmbiguous(markers[0]?.distinctCells ?? []);
+  return markers.map(marker => ({
     columns: {amount: amount.index, marker: marker?.index},
-    isCertain,
+    isCertain: isCertain && !isAmbiguous,
   }));
 }
 

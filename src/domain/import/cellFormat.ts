@@ -1,6 +1,11 @@
 /** Decides how a file writes its dates, numbers and signs, from the evidence of all its rows. */
 import type {Currency} from '../currencies';
-import {isNonzeroAmount, splitAmount, type NumberFormat} from './amountCells';
+import {
+  findCurrencyCode,
+  isNonzeroAmount,
+  splitAmount,
+  type NumberFormat,
+} from './amountCells';
 import {findMarkerSign, isUnknownMarkerPair} from './cellWords';
 import {splitDate, type DateParts} from './dateCells';
 import {listPossibleDateOrders} from './dateOrder';
@@ -39,7 +44,7 @@ export interface CellFormat extends NumberFormat {
   /** The sign with which most debits are written. A debit with the other sign is a reversal. */
   usualDebitSign: Sign;
   usualCreditSign: Sign;
-  /** The distinct values of the currency column. */
+  /** The distinct currencies that the rows state. */
   currencyCodes: string[];
 }
 
@@ -74,6 +79,25 @@ export function createEvidence(): FormatEvidence {
   };
 }
 
+/** Returns the currency that a record states in its currency column or beside its amount, or ''. */
+export function readCurrencyCode(cells: Cells, columns: ColumnMapping): string {
+  const amountText =
+    getCell(cells, columns.amount ?? columns.debit) +
+    getCell(cells, columns.credit);
+  return (
+    getCell(cells, columns.currency) || (findCurrencyCode(amountText) ?? '')
+  );
+}
+
+/** An amount with a known marker counts as a debit or a credit. */
+function getAmountRole(marker: string): 'amount' | 'debit' | 'credit' {
+  const markerSign = marker === '' ? undefined : findMarkerSign(marker);
+  if (markerSign === undefined) {
+    return 'amount';
+  }
+  return markerSign === 1 ? 'credit' : 'debit';
+}
+
 /** Adds one record to `evidence`. Where there is a date column, a record without a date adds nothing. */
 export function collectEvidence(
   evidence: FormatEvidence,
@@ -89,6 +113,7 @@ export function collectEvidence(
   if (date && !date.order) {
     evidence.openDates.set(date.numbers.join(), {...date, cell: dateCell});
   }
+  const marker = getCell(cells, columns.marker);
   for (const role of NUMBER_ROLES) {
     const amount = splitAmount(getCell(cells, columns[role]));
     if (amount) {
@@ -96,11 +121,12 @@ export function collectEvidence(
     }
     if (amount && isNonzeroAmount(amount.numberText)) {
       const statedSign = amount.sign === 1 ? 'plus' : 'minus';
-      evidence.signs[role][amount.sign ? statedSign : 'unsigned'] += 1;
+      const signRole = role === 'amount' ? getAmountRole(marker) : role;
+      evidence.signs[signRole][amount.sign ? statedSign : 'unsigned'] += 1;
     }
   }
-  evidence.markers.add(getCell(cells, columns.marker));
-  evidence.currencyCodes.add(getCell(cells, columns.currency));
+  evidence.markers.add(marker);
+  evidence.currencyCodes.add(readCurrencyCode(cells, columns));
 }
 
 /** A file that marks only its credits, with "CR" or "+", leaves its debits unmarked. */

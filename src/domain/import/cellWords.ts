@@ -13,7 +13,7 @@ function getWordKey(cell: string): string {
 
 const DEBIT_MARKERS = createWordSet(
   `d, dr, db, dbit, deb, debit, debet, débito, s, soll, af, out, withdrawal, payment, purchase, sale, check, cheque, fee, charge,
-  atm, pos, expense, belastung, lastschrift, ausgang, ausgabe, cargo, debe, gasto, dare, addebito, uscita, saída, uttag,
+  atm, pos, debit card, expense, belastung, lastschrift, ausgang, ausgabe, cargo, debe, gasto, dare, addebito, uscita, saída, uttag,
   obciążenie, borç, расход, 出金, 支出, 출금`,
   ['-', '−'],
 );
@@ -23,12 +23,33 @@ const CREDIT_MARKERS = createWordSet(
   ['+'],
 );
 
+/** As in "ACH debit" and "Direct deposit". An earlier word, as in "Credit card payment", gives no sign. */
+const FINAL_MARKER_WORD = / (debit|credit|withdrawal|deposit|purchase)$/;
+/** A seller's file uses these with the opposite sign, and so does a card statement for "payment". */
+const ACCOUNT_DEPENDENT_MARKERS = createWordSet(
+  'payment, sale, charge, refund, return',
+);
+
 export function findMarkerSign(cell: string): Sign | undefined {
-  const key = getWordKey(cell);
+  const words = getWordKey(cell);
+  const key = FINAL_MARKER_WORD.exec(words)?.[1] ?? words;
   if (DEBIT_MARKERS.has(key)) {
     return -1;
   }
   return CREDIT_MARKERS.has(key) ? 1 : undefined;
+}
+
+/** True when a marker such as "Payment" may mean money in, because no marker such as "Deposit" does. */
+export function areMarkersAmbiguous(markers: readonly string[]): boolean {
+  const dependsOnAccount = (marker: string) =>
+    ACCOUNT_DEPENDENT_MARKERS.has(getWordKey(marker));
+  return (
+    !isUnknownMarkerPair(markers) &&
+    markers.some(
+      cell => findMarkerSign(cell) === -1 && dependsOnAccount(cell),
+    ) &&
+    !markers.some(cell => findMarkerSign(cell) === 1 && !dependsOnAccount(cell))
+  );
 }
 
 /** True for two distinct markers whose meaning the user or a balance column must settle. */

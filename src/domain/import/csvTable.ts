@@ -34,6 +34,8 @@ export interface CsvTable {
   /** The first transactions, from which the columns are detected. */
   sampleRows: Cells[];
   columnCount: number;
+  /** The median cell count of the sample rows, empty cells included. */
+  usualCellCount: number;
   /** True when the header is that of the app's own export, in any case and order. */
   isOwnFormat: boolean;
 }
@@ -127,7 +129,9 @@ export function findTable(allRecords: readonly CsvRecord[]): CsvTable {
   const hasTransactions = transactionRows.length > 0;
   const sampleRows = hasTransactions ? transactionRows : bodyRows;
   const headingWords = header?.map(normalizeWords) ?? [];
-  const rowLengths = sampleRows.map(cells => cells.length);
+  const rowLengths = sampleRows
+    .map(cells => cells.length)
+    .sort((first, second) => first - second);
   return {
     header,
     titleRecords: allRecords.slice(0, Math.max(headerIndex, 0)),
@@ -138,6 +142,7 @@ export function findTable(allRecords: readonly CsvRecord[]): CsvTable {
       Math.max(headingWords.length, ...rowLengths),
       MAX_COLUMN_COUNT,
     ),
+    usualCellCount: rowLengths[Math.floor((rowLengths.length - 1) / 2)] ?? 0,
     isOwnFormat: OWN_FORMAT_HEADINGS.every(word => headingWords.includes(word)),
   };
 }

@@ -11,10 +11,17 @@ export function getPayeeKey(text: string): string {
   return foldCase(text).replace(/\s+/g, ' ');
 }
 
-/** Returns a function to call once for each row of a file, oldest first. It numbers identical rows from 0. */
-export function createFingerprinter(): (row: ImportRow) => string {
+/**
+ * Returns a function to call once for each row of a file, oldest first. It
+ * numbers identical rows from 0. A pending row and a row of the app's own export
+ * get null, so that the bank's booked row can match their entry later.
+ */
+export function createFingerprinter(): (row: ImportRow) => string | null {
   const occurrenceCounts = new Map<string, number>();
-  return ({fields, signedAmountMinor, sourceText}) => {
+  return ({fields, signedAmountMinor, sourceText, isOwnFormat}) => {
+    if (isOwnFormat || !fields.cleared) {
+      return null;
+    }
     const prefix = `${fields.date}|${signedAmountMinor}|`;
     const payeeKey = getPayeeKey(sourceText);
     const rowKey = prefix + payeeKey;

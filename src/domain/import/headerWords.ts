@@ -41,6 +41,9 @@ const HEADING_PATTERNS = {
 
 export type HeadingKind = keyof typeof HEADING_PATTERNS;
 
+/** "Amount in USD" is not the credit heading "Amount in". */
+const AMOUNT_IN_CURRENCY = /amount \(?in [a-z]{3}\b/i;
+
 const compiledPatterns = new Map(
   Object.entries(HEADING_PATTERNS).map(([kind, termList]) => [
     kind,
@@ -50,7 +53,9 @@ const compiledPatterns = new Map(
 
 export function isHeadingOf(kind: HeadingKind, heading: string): boolean {
   const words = normalizeWords(
-    heading.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\bin [a-z]{3}\b/i, ''),
+    heading
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .replace(AMOUNT_IN_CURRENCY, 'amount'),
   );
   // "In" is a credit heading only on its own.
   return (

@@ -74,6 +74,8 @@ export interface ImportRow {
   lineNumber: number;
   fields: EntryFields;
   signedAmountMinor: number;
+  /** True for a row of the app's own export. */
+  isOwnFormat: boolean;
   /** The description as the file has it, at full length. */
   sourceText: string;
   /** True when text was cut off because the memo is full too. */

@@ -1,9 +1,10 @@
 /** Finds the column, such as Dr/Cr, that gives an amount column its signs. */
 import {splitAmount} from './amountCells';
-import {findMarkerSign} from './cellWords';
+import {areMarkersAmbiguous, findMarkerSign} from './cellWords';
 import {countWhere, findMaximum} from './collections';
 import {excludeByHeading, type ColumnProfile} from './columnProfiles';
 import {isHeadingOf} from './headerWords';
+import type {Sign} from './importModel';
 
 const MIN_KNOWN_MARKER_RATIO = 0.6;
 const MAX_MARKER_LENGTH = 16;
@@ -35,6 +36,28 @@ function holdsTwoWords({
   );
 }
 
+/** True when `marker` gives the direction although some cells of `amount` are negative. */
+function overridesWrittenSigns(
+  marker: ColumnProfile,
+  amount: ColumnProfile,
+): boolean {
+  const countRows = (markerSign: Sign, writtenSign: Sign) =>
+    marker.cells.filter(
+      (cell, index) =>
+        findMarkerSign(cell) === markerSign &&
+        (splitAmount(amount.cells[index] ?? '')?.sign ?? 1) === writtenSign,
+    ).length;
+  // A card statement signs its amounts opposite to their markers.
+  const isInverted =
+    countRows(-1, 1) + countRows(1, -1) === marker.cells.length;
+  const signsOnlyReversals =
+    countRows(-1, 1) > amount.negativeCount && countRows(1, 1) > 0;
+  return (
+    (isInverted || signsOnlyReversals) &&
+    !areMarkersAmbiguous(marker.distinctCells)
+  );
+}
+
 /** Returns the possible marker columns of `amount`, most likely first. Undefined stands for no marker. */
 export function listMarkerCandidates(
   amount: ColumnProfile,
@@ -58,16 +81,14 @@ export function listMarkerCandidates(
     ({index}) => index,
   );
   if (amount.negativeCount > 0) {
-    // A card statement signs its amounts opposite to their markers.
-    const isInverted = marker?.cells.every(
-      (cell, index) =>
-        findMarkerSign(cell) ===
-        -(splitAmount(amount.cells[index] ?? '')?.sign ?? 1),
-    );
-    return [isInverted ? marker : undefined];
+    return [
+      marker && overridesWrittenSigns(marker, amount) ? marker : undefined,
+    ];
   }
   if (marker) {
-    return [marker];
+    return areMarkersAmbiguous(marker.distinctCells)
+      ? [marker, undefined]
+      : [marker];
   }
   const hasOtherText =
     countWhere(profiles, ({content}) => content === 'text') > 1;

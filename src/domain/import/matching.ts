@@ -29,9 +29,13 @@ export type MatchPass = (fields: EntryFields) => Entry | undefined;
  * Returns the passes to run over the unmatched rows, strongest first: the same
  * check number, then the same date, then one day apart, and so on. At each
  * distance the earlier entry wins, because a bank books after the user pays.
- * Precondition: `entries` are in ledger order and have no fingerprint.
+ * The app's own export has the entries' dates, so it gets only the same-date pass.
+ * Precondition: `entries` are in ledger order.
  */
-export function createMatchPasses(entries: readonly Entry[]): MatchPass[] {
+export function createMatchPasses(
+  entries: readonly Entry[],
+  isOwnFormat: boolean,
+): MatchPass[] {
   const entriesByCheck = groupByKey(entries, getCheckKey);
   // Reversed, so that `pop` yields the first entry of a day.
   const entriesByDay = groupByKey([...entries].reverse(), entry =>
@@ -61,6 +65,9 @@ export function createMatchPasses(entries: readonly Entry[]): MatchPass[] {
     return entry;
   }
 
+  if (isOwnFormat) {
+    return [fields => takeByDay(fields, 0)];
+  }
   const datePasses = Array.from(
     {length: MAX_MATCH_DISTANCE_DAYS + 1},
     (_, distance): MatchPass =>

@@ -1,5 +1,5 @@
 /** Sorts the records of a table into entries, errors and lines that are not transactions. */
-import {isBlankAmount} from './amountCells';
+import {isBlankAmount, parseBalanceCell} from './amountCells';
 import {hasSummaryWord, isBalanceLabel, isTotalLabel} from './cellWords';
 import {countWhere} from './collections';
 import {isNamedHeader, isTransactionLike, type CsvTable} from './csvTable';
@@ -76,11 +76,31 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
     );
   }
 
+  function getBalanceCell(index: number): string {
+    return getCell(table.records[index]?.cells ?? [], columns.balance);
+  }
+
+  /** True when the balance column shows that `row` is a transaction, whatever its description. */
+  function changesBalance(row: ImportRow | CellError, index: number): boolean {
+    if ('code' in row || row.balanceMinor === undefined) {
+      return false;
+    }
+    const previousMinor = row.balanceMinor - row.signedAmountMinor;
+    // A balance row may repeat its balance in the amount column.
+    return (
+      previousMinor !== 0 &&
+      [index - 1, index + 1].some(
+        otherIndex =>
+          parseBalanceCell(getBalanceCell(otherIndex), format) ===
+          previousMinor,
+      )
+    );
+  }
+
   /** True for an opening balance, and for a balance that an adjacent row repeats. */
   function holdsOnlyBalance(description: string, index: number): boolean {
     const [previous, balance = '', next] = [index - 1, index, index + 1].map(
-      recordIndex =>
-        getCell(table.records[recordIndex]?.cells ?? [], columns.balance),
+      getBalanceCell,
     );
     const isOpening = index === oldestIndex && mayNameBalance(description);
     return (
@@ -107,7 +127,7 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
     // In the app's own export, "Opening balance" is an entry that the user typed.
     return (
       !isOwnFormat &&
-      (isBalanceLabel(description) ||
+      ((isBalanceLabel(description) && !changesBalance(row, index)) ||
         (index === lastIndex &&
           isTotalLabel(description) &&
           holdsTotals(cells)))

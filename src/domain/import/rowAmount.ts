@@ -14,14 +14,23 @@ function parseOptionalAmount(
     : parseAmountCell(cell, format);
 }
 
-function getMarkerSign(
+/** An amount that is not written with the usual sign of its marker is a reversal. */
+function getMarkedSign(
   marker: string,
-  {debitMarker}: CellFormat,
+  writtenSign: Sign,
+  {debitMarker, usualDebitSign, usualCreditSign}: CellFormat,
 ): Sign | undefined {
-  if (debitMarker === undefined) {
-    return findMarkerSign(marker);
+  if (debitMarker !== undefined) {
+    return marker === debitMarker ? -1 : 1;
   }
-  return marker === debitMarker ? -1 : 1;
+  switch (findMarkerSign(marker)) {
+    case -1:
+      return writtenSign === usualDebitSign ? -1 : 1;
+    case 1:
+      return writtenSign === usualCreditSign ? 1 : -1;
+    default:
+      return undefined;
+  }
 }
 
 function readSingleAmount(
@@ -37,7 +46,7 @@ function readSingleAmount(
   const sign =
     marker === ''
       ? (amount.sign ?? format.defaultSign)
-      : getMarkerSign(marker, format);
+      : getMarkedSign(marker, amount.sign ?? 1, format);
   return sign
     ? sign * amount.magnitudeMinor
     : {code: 'unknownMarker', value: marker || cell};

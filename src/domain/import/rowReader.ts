@@ -1,7 +1,7 @@
 /** Reads one record as an entry, or finds its first error. */
 import type {EntryType} from '../model';
 import {parseBalanceCell} from './amountCells';
-import type {CellFormat} from './cellFormat';
+import {readCurrencyCode, type CellFormat} from './cellFormat';
 import {findMarkerSign, findStatus} from './cellWords';
 import {parseDateCell} from './dateCells';
 import {
@@ -14,9 +14,13 @@ import {
 import {readSignedAmount} from './rowAmount';
 import {readRowText} from './rowText';
 
+/** An amount cell and the cell after it, joined with a comma, as in "-1,450.00" and "4,70". */
+const SPLIT_AMOUNT = /^\D*\d+,\d{2,3}(?:\.\d+)?\D*$/;
+
 export interface RowFormat extends CellFormat {
   /** A filled cell at or past this index means that an unquoted delimiter shifted the row. */
   columnCount: number;
+  usualCellCount: number;
   /** The description of a bank row that has no text at all. */
   fallbackDescription: string;
 }
@@ -54,16 +58,34 @@ function readCleared(cells: Cells, format: RowFormat): boolean | CellError {
     : status !== 'uncleared';
 }
 
+/** Returns the digits that an unquoted comma cut off an amount, in a record whose surplus cells are empty. */
+function findAmountRemainder(
+  cells: Cells,
+  {columns, columnCount, usualCellCount}: RowFormat,
+): string | undefined {
+  if (cells.length <= Math.max(columnCount, usualCellCount)) {
+    return undefined;
+  }
+  const amountIndexes = [columns.amount, columns.debit, columns.credit];
+  return cells.find(
+    (cell, index) =>
+      amountIndexes.includes(index - 1) &&
+      SPLIT_AMOUNT.test(`${cells[index - 1]},${cell}`),
+  );
+}
+
 function findRecordError(
   cells: Cells,
   format: RowFormat,
 ): CellError | undefined {
-  const extraCell = cells.slice(format.columnCount).find(Boolean);
+  const extraCell =
+    cells.slice(format.columnCount).find(Boolean) ??
+    findAmountRemainder(cells, format);
   if (extraCell !== undefined) {
     return {code: 'extraCells', value: extraCell};
   }
   const currencyCode =
-    getCell(cells, format.columns.currency) || format.currency.code;
+    readCurrencyCode(cells, format.columns) || format.currency.code;
   return format.currencyCodes.length > 1 &&
     currencyCode !== format.currency.code
     ? {code: 'otherCurrency', value: currencyCode}
@@ -103,6 +125,7 @@ export function readRow(
       getCell(cells, format.columns.balance),
       format,
     ),
+    isOwnFormat: format.isOwnFormat,
     sourceText: text.sourceText,
     isTruncated: text.isTruncated,
     fields: {

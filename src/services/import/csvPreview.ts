@@ -138,6 +138,7 @@ export async function buildPreview(
   const {classifyRecord, result} = createRecordClassifier(table, {
     ...format,
     columnCount: countUsedColumns(table, format.columns),
+    usualCellCount: table.usualCellCount,
     fallbackDescription: request.fallbackDescription,
   });
   await forEachItem(

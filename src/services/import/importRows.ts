@@ -125,7 +125,7 @@ export function importIntoExistingLedger(
           ? {
               ...matchedEntry,
               cleared: matchedEntry.cleared || fields.cleared,
-              importFingerprint: fingerprint,
+              importFingerprint: fingerprint ?? matchedEntry.importFingerprint,
               updatedAt,
             }
           : [],

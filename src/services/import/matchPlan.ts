@@ -20,7 +20,7 @@ import type {TaskOptions} from '../tasks';
 import {forEachItem, scaleProgress} from './chunks';
 
 export interface PlannedRow extends ImportRow {
-  fingerprint: string;
+  fingerprint: string | null;
   matchedEntry?: Entry;
 }
 
@@ -70,17 +70,19 @@ async function assignMatches(
   rows: PlannedRow[],
   options: TaskOptions,
 ) {
+  const isOwnFormat = rows.some(row => row.isOwnFormat);
   const entries = await queries.listMatchCandidates({
     ledgerId,
     range: getDateRange(rows),
     marginDayCount: MAX_MATCH_DISTANCE_DAYS,
     amountsMinor: [...new Set(rows.map(row => row.fields.amountMinor))],
+    includesFingerprinted: isOwnFormat,
   });
   const entryAmounts = new Set(entries.map(entry => entry.amountMinor));
   let unmatchedRows = rows.filter(row =>
     entryAmounts.has(row.fields.amountMinor),
   );
-  for (const takeEntry of createMatchPasses(entries)) {
+  for (const takeEntry of createMatchPasses(entries, isOwnFormat)) {
     await forEachItem(unmatchedRows, {signal: options.signal}, row => {
       row.matchedEntry = takeEntry(row.fields);
     });
@@ -111,14 +113,15 @@ export async function buildMatchPlan(
 
   await forEachItem(rows, scaleProgress(options, 0, 0.8), row => {
     const fingerprint = getFingerprint(row);
-    if (storedFingerprints.has(fingerprint)) {
+    if (fingerprint !== null && storedFingerprints.has(fingerprint)) {
       plan.alreadyImportedRows.push(row);
     } else if (validateEntryDate(row.fields.date, ledger)) {
       plan.earlyRows.push(row);
     } else {
-      const category =
-        categories.get(getFingerprintPayeeKey(fingerprint)) ??
-        row.fields.category;
+      const payeeCategory = row.isOwnFormat
+        ? undefined
+        : categories.get(getPayeeKey(row.sourceText));
+      const category = payeeCategory ?? row.fields.category;
       plan.plannedRows.push({
         ...row,
         fingerprint,
