@@ -29,9 +29,8 @@ export function createSearchQueries(
     listMatchSummaries: summaryCache.getSummaries,
 
     // Reads backwards, so that the newest rows need no offset however large their month is.
-    async listMatches(criteria, {startMonth, offset, limit}) {
+    async listMatches(criteria, {startIndex, limit}) {
       const summaries = await summaryCache.getSummaries(criteria);
-      const startIndex = countRowsBeforeMonth(summaries, startMonth) + offset;
       const rowCount = Math.min(
         limit,
         sumTotals(summaries).entryCount - startIndex,
@@ -55,7 +54,7 @@ export function createSearchQueries(
       return entries.reverse();
     },
 
-    async findIndexInMonth(criteria, {id, date, seq, createdAt}) {
+    async findMatchIndex(criteria, {id, date, seq, createdAt}) {
       const condition = buildMatchCondition(criteria);
       const [match] = await driver.execute<{id: string}>(
         `SELECT id FROM entries WHERE id = ? AND ${condition.sql}`,
@@ -77,7 +76,11 @@ export function createSearchQueries(
         [...undatedCondition.parameters, date, seq, createdAt, endDate],
       );
       const summaries = await summaryCache.getSummaries(criteria);
-      return countRowsInMonth(summaries, month) - (row?.remainingCount ?? 0);
+      return (
+        countRowsBeforeMonth(summaries, month) +
+        countRowsInMonth(summaries, month) -
+        (row?.remainingCount ?? 0)
+      );
     },
 
     async hasMemos(criteria) {

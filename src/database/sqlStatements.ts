@@ -47,7 +47,7 @@ export async function updateRow(
 /**
  * Parses the `json` column of each row, skipping NULL. A correlated subquery
  * sums an index range without the sort that GROUP BY needs, but it yields one
- * value, so several sums travel as one JSON object.
+ * value, so several sums are returned as one JSON object.
  */
 export async function selectJsonObjects<Row>(
   driver: SqlDriver,

@@ -70,10 +70,9 @@ export interface SettingsRecord {
 }
 
 /**
- * Stores records as given. Services apply the business rules; as a second
- * line of defense, the repository rejects duplicate ids, file names and slots,
- * slots out of range, amounts below 1 and missing parents with a
- * `ConstraintError`.
+ * Stores records as given. Services apply the business rules. The repository
+ * also rejects duplicate ids, file names and slots, slots out of range, amounts
+ * below 1 and missing parents with a `ConstraintError`.
  */
 export type LedgerRepository = FileRecords &
   LedgerRecords &

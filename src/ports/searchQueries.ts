@@ -1,5 +1,4 @@
 import type {MonthSummary} from '../domain/balances';
-import type {IsoMonth} from '../domain/dates';
 import type {EntryKey} from '../domain/entryFields';
 import type {EntryFilter} from '../domain/entryFilter';
 import type {Entry} from '../domain/model';
@@ -26,13 +25,13 @@ export interface SearchQueries {
   listMatchSummaries(
     criteria: SearchCriteria,
   ): Promise<readonly MonthSummary[]>;
-  /** Lists matches in ledger order, skipping `offset` matches from the start of `startMonth`. */
+  /** Lists at most `limit` matches in ledger order, from the 0-based `startIndex`. */
   listMatches(
     criteria: SearchCriteria,
-    page: {startMonth: IsoMonth; offset: number; limit: number},
+    page: {startIndex: number; limit: number},
   ): Promise<Entry[]>;
-  /** Returns the index of `entry` among the matches of its month, or undefined when it does not match. */
-  findIndexInMonth(
+  /** Returns the index of `entry` among the matches, or undefined when it does not match. */
+  findMatchIndex(
     criteria: SearchCriteria,
     entry: Entry,
   ): Promise<number | undefined>;

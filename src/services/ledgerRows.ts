@@ -7,14 +7,12 @@ import {
   type MonthSummary,
 } from '../domain/balances';
 import {getCurrency} from '../domain/currencies';
-import {getMonth} from '../domain/dates';
 import {
   EMPTY_FILTER,
   isFilterActive,
   type EntryFilter,
 } from '../domain/entryFilter';
 import type {Ledger} from '../domain/model';
-import {countRowsBeforeMonth, findMonthOffset} from '../domain/monthIndex';
 import type {SearchCriteria} from '../ports/searchQueries';
 import type {StorageSession} from '../ports/storage';
 import {getEntry, getLedger} from './recordReads';
@@ -73,14 +71,10 @@ export async function getRowWindow(
       matchTotals.entryCount - limit,
     ),
   );
-  const start = findMonthOffset(matchMonths, startIndex);
-  const entries = start
-    ? await session.searchQueries.listMatches(criteria, {
-        startMonth: start.month,
-        offset: start.offset,
-        limit,
-      })
-    : [];
+  const entries = await session.searchQueries.listMatches(criteria, {
+    startIndex,
+    limit,
+  });
   const rows = isFilterActive(filter)
     ? await attachRowPositions(session, ledger, entries)
     : await attachConsecutivePositions(session, ledger, entries);
@@ -100,15 +94,6 @@ export function findRowIndex(
       await getLedger(repository, entry.ledgerId),
       filter,
     );
-    const indexInMonth = await searchQueries.findIndexInMonth(criteria, entry);
-    if (indexInMonth === undefined) {
-      return undefined;
-    }
-    return (
-      countRowsBeforeMonth(
-        await searchQueries.listMatchSummaries(criteria),
-        getMonth(entry.date),
-      ) + indexInMonth
-    );
+    return searchQueries.findMatchIndex(criteria, entry);
   });
 }

@@ -1,4 +1,4 @@
-/** A statement is what an export says about one ledger, apart from its rows. */
+/** A statement holds the range, totals and balances of one exported ledger, without its rows. */
 import type {LedgerPosition} from '../balances';
 import type {DateRange} from '../dates';
 import type {ExportFormat, Ledger} from '../model';
@@ -8,7 +8,7 @@ export const MAX_PDF_ROW_COUNT = 20_000;
 export const EXPORT_SCOPES = ['ledger', 'file'] as const;
 export type ExportScope = (typeof EXPORT_SCOPES)[number];
 
-/** The entries to export. The search filter plays no part. */
+/** The entries to export. The search filter does not apply. */
 export interface ExportSelection {
   ledgerId: string;
   /** 'file' selects every ledger of the file that holds `ledgerId`. */

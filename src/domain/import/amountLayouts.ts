@@ -95,7 +95,7 @@ function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
       areComplementary(column, other),
     );
   if (amount && !hasFilledPair) {
-    // Two amount columns that take turns are a debit and a credit column, in unknown words.
+    // Two complementary amount columns are a debit and a credit column, in unknown words.
     return findComplement(amount)
       ? []
       : listSingleColumnLayouts(amount, profiles, true);

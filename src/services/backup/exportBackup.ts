@@ -14,6 +14,7 @@ import {getSettings} from '../settings';
 import {
   createProgressCounter,
   reportProgress,
+  scaleProgress,
   type TaskOptions,
 } from '../tasks';
 import {runInTemporaryDirectory} from '../temporaryFiles';
@@ -87,11 +88,11 @@ export function exportBackup<Outcome>(
   return runInTemporaryDirectory(context, async directory => {
     const memberDirectory = `${directory}/members`;
     await fileSystem.createDirectory(memberDirectory);
-    await writeMembers(context, memberDirectory, {
-      signal: taskOptions.signal,
-      onProgress: fraction =>
-        taskOptions.onProgress?.(fraction * WRITE_PROGRESS_FRACTION),
-    });
+    await writeMembers(
+      context,
+      memberDirectory,
+      scaleProgress(taskOptions, 0, WRITE_PROGRESS_FRACTION),
+    );
     // A backup that cannot be restored must not be delivered.
     assertWithinSizeLimit(
       sumSizes(await listMembers(context, memberDirectory)),

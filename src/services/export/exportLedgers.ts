@@ -31,7 +31,7 @@ interface ExportOptions extends WriteOptions {
   onMailUnavailable?(): void;
 }
 
-/** Never rejects: a disk too full for this write is a reason to export, not to refuse. */
+/** Never rejects, so that a failed settings write does not prevent the export. */
 async function saveExportFormat(
   context: ServiceContext,
   exportFormat: ExportFormat,

@@ -8,7 +8,12 @@ import type {
 import type {Ledger, LedgerFile} from '../../domain/model';
 import type {LedgerRepository} from '../../ports/ledgerRepository';
 import type {StorageSession} from '../../ports/storage';
-import {getFile, getLedger, getTotalsThrough} from '../recordReads';
+import {
+  getFile,
+  getLedger,
+  getLedgerTotals,
+  getTotalsThrough,
+} from '../recordReads';
 import {getToday, type ServiceContext} from '../serviceContext';
 
 export interface ExportSummary {
@@ -27,18 +32,12 @@ async function getFullRange(
   ledger: Ledger,
   today: IsoDate,
 ): Promise<DateRange> {
-  const lastMonth = (await repository.listMonthSummaries(ledger.id)).at(-1);
-  const lastEntries = lastMonth
-    ? await searchQueries.listMatches(
-        {ledgerId: ledger.id},
-        {
-          startMonth: lastMonth.month,
-          offset: lastMonth.entryCount - 1,
-          limit: 1,
-        },
-      )
-    : [];
-  const lastDate = lastEntries[0]?.date ?? ledger.openingDate;
+  const {entryCount} = await getLedgerTotals(repository, ledger.id);
+  const [lastEntry] = await searchQueries.listMatches(
+    {ledgerId: ledger.id},
+    {startIndex: Math.max(entryCount - 1, 0), limit: 1},
+  );
+  const lastDate = lastEntry?.date ?? ledger.openingDate;
   return {
     startDate: ledger.openingDate,
     endDate: lastDate > today ? lastDate : today,

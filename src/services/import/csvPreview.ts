@@ -27,8 +27,7 @@ import {
 import {createRecordClassifier} from '../../domain/import/recordClassifier';
 import {orderRows} from '../../domain/import/rowOrder';
 import {sumRows, type RowTotals} from '../../domain/import/rowTotals';
-import type {TaskOptions} from '../tasks';
-import {forEachItem, scaleProgress} from './chunks';
+import {forEachItem, scaleProgress, type TaskOptions} from '../tasks';
 import {parseCsvBytes, REPLACEMENT_CHARACTER} from './csvFile';
 
 export interface PreviewChoices extends FormatChoices {

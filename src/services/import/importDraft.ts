@@ -1,10 +1,10 @@
 /** An import before it is saved: the picked file, the user's settings, and everything that follows from them. */
+import {compareFiles} from '../../domain/fileSorting';
 import {findCurrencyInFileName} from '../../domain/import/csvFileName';
 import {listFileSummaries, type FileSummary} from '../files';
 import type {ServiceContext} from '../serviceContext';
 import {readSettings} from '../settings';
-import type {TaskOptions} from '../tasks';
-import {scaleProgress} from './chunks';
+import {scaleProgress, type TaskOptions} from '../tasks';
 import type {CsvFile} from './csvFile';
 import {
   buildPreview,
@@ -88,7 +88,7 @@ export async function createImportDraft(
     scaleProgress(options, 0.02, 0.3),
   );
   const files = (await listFileSummaries(context)).sort((first, second) =>
-    first.file.updatedAt < second.file.updatedAt ? 1 : -1,
+    compareFiles(first.file, second.file, 'modified'),
   );
   const fileId = settings.fileId ?? files[0]?.file.id;
   const ledgerId = parsedCsv.table.isOwnFormat ? undefined : settings.ledgerId;

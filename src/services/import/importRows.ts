@@ -13,8 +13,7 @@ import {
   type LedgerFields,
 } from '../recordWrites';
 import {getTimestamp, type ServiceContext} from '../serviceContext';
-import type {TaskOptions} from '../tasks';
-import {forEachChunk, scaleProgress} from './chunks';
+import {forEachChunk, scaleProgress, type TaskOptions} from '../tasks';
 import {buildMatchPlan, listNewRows, type MatchRequest} from './matchPlan';
 
 export interface ImportResult {

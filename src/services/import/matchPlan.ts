@@ -16,8 +16,7 @@ import type {ImportQueries} from '../../ports/importQueries';
 import type {StorageSession} from '../../ports/storage';
 import {getLedger, getLedgerTotals} from '../recordReads';
 import type {ServiceContext} from '../serviceContext';
-import type {TaskOptions} from '../tasks';
-import {forEachItem, scaleProgress} from './chunks';
+import {forEachItem, scaleProgress, type TaskOptions} from '../tasks';
 
 export interface PlannedRow extends ImportRow {
   fingerprint: string | null;
