@@ -1,4 +1,4 @@
-import {listAmounts, previewCsv} from './importSupport';
+import {describeRows, listAmounts, previewCsv} from './importSupport';
 
 const previewLines = (...lines) => previewCsv(lines.join('\n'));
 
@@ -32,6 +32,30 @@ describe('marker column', () => {
     expect(listAmounts(preview)).toEqual([10_000, -2000]);
   });
 
+  test('a card’s positive payments keep their sign when they outnumber its sales', async () => {
+    const preview = await previewAmounts(
+      '10.00,Payment',
+      '20.00,Payment',
+      '5.00,Credit',
+      '-3.00,Sale',
+    );
+
+    expect(listAmounts(preview)).toEqual([1000, 2000, 500, -300]);
+  });
+
+  test('descriptions that end in a marker word are not markers', async () => {
+    const {rows} = await previewLines(
+      'Date,Type,Details,Amount',
+      '2025-03-03,CR,Cash deposit,10.00',
+      '2025-03-04,DR,Rent deposit,20.00',
+    );
+
+    expect(describeRows(rows)).toEqual([
+      '2025-03-03 1000 Cash deposit',
+      '2025-03-04 -2000 Rent deposit',
+    ]);
+  });
+
   test('an unsigned "Payment" needs confirmation beside "Purchase"', async () => {
     const {question} = await previewAmounts('10.00,Purchase', '50.00,Payment');
 
@@ -63,6 +87,40 @@ describe('marker column', () => {
     );
 
     expect(listAmounts(preview)).toEqual([5000, -1000, -2000]);
+  });
+});
+
+describe('a second table', () => {
+  const previewSecondTable = (...lines) =>
+    previewLines(
+      'Date,Debit,Credit,Description',
+      '2025-03-03,4.00,,Tea',
+      '2025-03-04,3.00,,Fare',
+      ...lines,
+    );
+
+  test('is read by its own headings', async () => {
+    const preview = await previewSecondTable(
+      'Date,Credit,Debit,Description',
+      '2025-03-05,9.00,,Refund',
+    );
+
+    expect(listAmounts(preview)).toEqual([-400, -300, 900]);
+  });
+
+  test('of daily balances gives no entries', async () => {
+    const preview = await previewSecondTable(
+      'Date,Balance',
+      '2025-03-04,93.00',
+    );
+
+    expect(listAmounts(preview)).toEqual([-400, -300]);
+  });
+
+  test('with another amount heading gives errors', async () => {
+    const {errors} = await previewSecondTable('Date,Amount', '2025-03-05,9.00');
+
+    expect(errors).toEqual([{lineNumber: 5, code: 'missingAmount', value: ''}]);
   });
 });
 

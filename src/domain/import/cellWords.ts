@@ -39,16 +39,26 @@ export function findMarkerSign(cell: string): Sign | undefined {
   return CREDIT_MARKERS.has(key) ? 1 : undefined;
 }
 
+/** True for "Deposit", and false for "Rent deposit", which may be a description. */
+export function isMarkerWord(cell: string): boolean {
+  const key = getWordKey(cell);
+  return DEBIT_MARKERS.has(key) || CREDIT_MARKERS.has(key);
+}
+
+export function isAccountDependent(marker: string): boolean {
+  return ACCOUNT_DEPENDENT_MARKERS.has(getWordKey(marker));
+}
+
 /** True when a marker such as "Payment" may mean money in, because no marker such as "Deposit" does. */
 export function areMarkersAmbiguous(markers: readonly string[]): boolean {
-  const dependsOnAccount = (marker: string) =>
-    ACCOUNT_DEPENDENT_MARKERS.has(getWordKey(marker));
   return (
     !isUnknownMarkerPair(markers) &&
     markers.some(
-      cell => findMarkerSign(cell) === -1 && dependsOnAccount(cell),
+      cell => findMarkerSign(cell) === -1 && isAccountDependent(cell),
     ) &&
-    !markers.some(cell => findMarkerSign(cell) === 1 && !dependsOnAccount(cell))
+    !markers.some(
+      cell => findMarkerSign(cell) === 1 && !isAccountDependent(cell),
+    )
   );
 }
 

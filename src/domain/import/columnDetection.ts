@@ -1,7 +1,7 @@
 /** Gives each column its role. The columns that hold money are detected in moneyColumns.ts. */
 import {isCurrencyCode, type Currency} from '../currencies';
 import type {AmountLayout} from './amountLayouts';
-import {findMarkerSign} from './cellWords';
+import {isMarkerWord} from './cellWords';
 import {countWhere, findMaximum} from './collections';
 import {
   excludeByHeading,
@@ -74,7 +74,7 @@ function findTextColumns(profiles: ColumnProfile[]): ColumnMapping {
     ...filterByHeading(candidates, 'description'),
     // A "Details" column may hold nothing but DEBIT and CREDIT.
     ...filterByHeading(candidates, 'memo').filter(
-      ({cells}) => !cells.every(findMarkerSign),
+      ({cells}) => !cells.every(isMarkerWord),
     ),
   ]);
   const isDescriptionNamed =

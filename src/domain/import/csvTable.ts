@@ -48,7 +48,7 @@ export function isTransactionLike(cells: Cells): boolean {
   );
 }
 
-function hasOnlyLabels(cells: Cells): boolean {
+export function hasOnlyLabels(cells: Cells): boolean {
   return (
     countWhere(cells, cell => normalizeWords(cell) !== '') >= 2 &&
     !cells.some(cell => isDateLike(cell) || isAmountLike(cell))

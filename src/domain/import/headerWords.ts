@@ -32,6 +32,7 @@ const HEADING_PATTERNS = {
     observa*, causale, dettagli, mededeling*, viesti, *メモ*, *備考*, *备注*`,
   ownAccount: `account name, account description, holder, cardholder, member, card, product, bank, payer, category, type, city, country, state,
     address, konto*, *konto, rekening`,
+  transactionType: `type`,
   checkNumber: `check, cheque, chq, chk, scheck*, assegno`,
   reference: `ref, refer*, serial, documento, beleg*`,
   category: `categor*, kategor*, категория`,

@@ -1,6 +1,11 @@
 /** Finds the column, such as Dr/Cr, that gives an amount column its signs. */
 import {splitAmount} from './amountCells';
-import {areMarkersAmbiguous, findMarkerSign} from './cellWords';
+import {
+  areMarkersAmbiguous,
+  findMarkerSign,
+  isAccountDependent,
+  isMarkerWord,
+} from './cellWords';
 import {countWhere, findMaximum} from './collections';
 import {excludeByHeading, type ColumnProfile} from './columnProfiles';
 import {isHeadingOf} from './headerWords';
@@ -10,10 +15,13 @@ const MIN_KNOWN_MARKER_RATIO = 0.6;
 const MAX_MARKER_LENGTH = 16;
 
 function holdsKnownMarkers({
+  heading,
   filledCells,
   distinctCells,
 }: ColumnProfile): boolean {
-  const isKnown = (cell: string) => findMarkerSign(cell) !== undefined;
+  const isKnown = isHeadingOf('transactionType', heading)
+    ? (cell: string) => findMarkerSign(cell) !== undefined
+    : isMarkerWord;
   // Of a pair such as W and D, one known letter says nothing about its meaning.
   return distinctCells.length <= 2
     ? distinctCells.length > 0 && distinctCells.every(isKnown)
@@ -51,7 +59,9 @@ function overridesWrittenSigns(
   const isInverted =
     countRows(-1, 1) + countRows(1, -1) === marker.cells.length;
   const signsOnlyReversals =
-    countRows(-1, 1) > amount.negativeCount && countRows(1, 1) > 0;
+    countRows(-1, 1) > amount.negativeCount &&
+    countRows(1, 1) > 0 &&
+    !marker.distinctCells.some(isAccountDependent);
   return (
     (isInverted || signsOnlyReversals) &&
     !areMarkersAmbiguous(marker.distinctCells)

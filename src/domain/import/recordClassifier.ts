@@ -2,7 +2,12 @@
 import {isBlankAmount, parseBalanceCell} from './amountCells';
 import {hasSummaryWord, isBalanceLabel, isTotalLabel} from './cellWords';
 import {countWhere} from './collections';
-import {isNamedHeader, isTransactionLike, type CsvTable} from './csvTable';
+import {
+  hasOnlyLabels,
+  isNamedHeader,
+  isTransactionLike,
+  type CsvTable,
+} from './csvTable';
 import {parseDateCell, splitDate} from './dateCells';
 import {isHeadingOf} from './headerWords';
 import {
@@ -58,6 +63,26 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
   );
   const result: ClassifiedRecords = {rows: [], errors: [], ignoredRecords: []};
   let netMinor = 0;
+  /** The header of a later table, such as a list of daily balances. */
+  let laterHeader: Cells | undefined;
+
+  /** Moves each cell of a later table to the column of `table` with the same heading, and drops the others. */
+  function alignCells(cells: Cells): Cells {
+    const {header = []} = table;
+    const dateHeading = getCell(header, columns.date);
+    if (
+      result.rows.length > 0 &&
+      dateHeading !== '' &&
+      cells.includes(dateHeading) &&
+      hasOnlyLabels(cells)
+    ) {
+      laterHeader = cells.join() === header.join() ? undefined : cells;
+      return cells;
+    }
+    return laterHeader
+      ? header.map(heading => getCell(cells, laterHeader?.indexOf(heading)))
+      : cells;
+  }
 
   /** True when the amounts are those of a totals line: both sides at once, or the sum so far. */
   function holdsTotals(cells: Cells): boolean {
@@ -121,7 +146,8 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
         cells.some(isBalanceLabel) ||
         (!isOwnFormat &&
           (holdsOnlyBalance(description, index) ||
-            countWhere(cells, Boolean) === 1))
+            (countWhere(cells, Boolean) === 1 &&
+              !isNamedHeader(laterHeader ?? []))))
       );
     }
     // In the app's own export, "Opening balance" is an entry that the user typed.
@@ -165,8 +191,9 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
   }
 
   function classifyRecord(record: CsvRecord, index: number): void {
-    const {cells, lineNumber} = record;
-    const row = readRow(record, format);
+    const {lineNumber} = record;
+    const cells = alignCells(record.cells);
+    const row = readRow({lineNumber, cells}, format);
     const isDated =
       'fields' in row || splitDate(getCell(cells, columns.date)) !== undefined;
     if (
