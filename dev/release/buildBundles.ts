@@ -20,6 +20,12 @@ function checkBundleModules(sourceMapPath: string): void {
       `${sourceMapPath} lists development modules:\n${developmentModules.join('\n')}`,
     );
   }
+  // This entry reads a default export that Metro does not provide; see `overrides` in package.json.
+  if (sources.some(source => /tslib.modules.index\.js$/.test(source))) {
+    throw new Error(
+      `${sourceMapPath} lists tslib/modules/index.js, which throws when it loads`,
+    );
+  }
 }
 
 function compileBytecode(bundlePath: string, bytecodePath: string): void {

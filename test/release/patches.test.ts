@@ -8,9 +8,11 @@ const PDF_SOURCES =
 
 test('each patch is for the version in package.json', () => {
   expect(readdirSync('patches')).toEqual(
-    ['react-native-html-to-pdf', 'react-native-mail'].map(
-      name => `${name}+${dependencies[name]}.patch`,
-    ),
+    [
+      '@gorhom/bottom-sheet',
+      'react-native-html-to-pdf',
+      'react-native-mail',
+    ].map(name => `${name.replace('/', '+')}+${dependencies[name]}.patch`),
   );
 });
 
@@ -54,6 +56,22 @@ describe('the installed react-native-html-to-pdf', () => {
   test('allows ten minutes on Android', () => {
     expect(readText(`${PDF_SOURCES}/android/print/PdfConverter.kt`)).toContain(
       'CONVERSION_TIMEOUT_MS = 600000L',
+    );
+  });
+});
+
+describe('the installed @gorhom/bottom-sheet', () => {
+  const SHEET_SOURCES = 'node_modules/@gorhom/bottom-sheet/src';
+
+  test('accepts position 0 after a rotation', () => {
+    expect(
+      readText(`${SHEET_SOURCES}/components/bottomSheet/BottomSheet.tsx`),
+    ).toContain('if (targetPosition === undefined)');
+  });
+
+  test('reads the screen height each time the keyboard shows', () => {
+    expect(readText(`${SHEET_SOURCES}/hooks/useAnimatedKeyboard.ts`)).toMatch(
+      /handleOnKeyboardShow = .*\n\s+const SCREEN_HEIGHT/,
     );
   });
 });
