@@ -5,7 +5,7 @@ const MAX_TAP_DISTANCE = 12;
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
-/** Escape acts as Android's back button. */
+/** Escape acts as Android's back button, after an input has handled the key. */
 function emulateBackButton() {
   const listeners = new Set<BackListener>();
   BackHandler.addEventListener = (_eventName, listener) => {
@@ -13,7 +13,7 @@ function emulateBackButton() {
     return {remove: () => listeners.delete(listener)};
   };
   window.addEventListener(
-    'keydown',
+    'keyup',
     ({key, timeStamp}) => {
       if (key === 'Escape') {
         [...listeners].findLast(listener =>
@@ -63,13 +63,14 @@ function suppressClickAfterDrag() {
   );
 }
 
-/** The bottom sheet asks for the focused input, and for each input's native node. */
-function supportSheetInputs() {
+/** Adds the focused input's getter, and each input's selection and node methods. */
+function addTextInputMethods() {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });
   for (const {prototype} of [HTMLInputElement, HTMLTextAreaElement]) {
     Object.assign(prototype, {
+      setSelection: prototype.setSelectionRange,
       getScrollableNode() {
         return this;
       },
@@ -82,7 +83,7 @@ export function fillReactNativeWebGaps(): void {
     document.documentElement.style.colorScheme =
       scheme === 'unspecified' ? 'light dark' : scheme;
   };
-  supportSheetInputs();
+  addTextInputMethods();
   emulateBackButton();
   pinClippedViews();
   suppressClickAfterDrag();

@@ -13,7 +13,7 @@ export function ReadFallback({state}: {state: ReadState<unknown>}) {
   if (!state.hasFailed) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={colors.accent}
         style={styles.spinner}

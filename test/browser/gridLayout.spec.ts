@@ -58,3 +58,15 @@ test('a new last row is scrolled into view', async ({page}) => {
 
   await expect(getRow(page, 68)).toBeInViewport({ratio: 0.95});
 });
+
+test('a list that fits the window is headed by the month of its first row', async ({
+  page,
+}) => {
+  await openStudio(page, WINDOW_SIZES.phone);
+
+  await page.getByRole('tab', {name: 'Savings'}).click();
+
+  await expect(
+    page.getByRole('button', {name: 'January 2027, Go to month'}),
+  ).toBeVisible();
+});

@@ -168,3 +168,13 @@ test('cancelling the picker leaves the start state', async () => {
 
   expect(screen.getByRole('button', {name: 'Choose a file'})).toBeEnabled();
 });
+
+test('going back from an edited preview asks first', async () => {
+  await renderPreview(EXPORT);
+  await fillField('Ledger name', 'Savings');
+  await pressButton('Back');
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Ledger name')).toHaveDisplayValue('Savings');
+});

@@ -42,7 +42,7 @@ export function DateRangeChips({label, value, onChange}: DateRangeChipsProps) {
   const customRange = selectedPreset ? undefined : value;
 
   return (
-    <WrapRow role="radiogroup" aria-label={label}>
+    <WrapRow role="radiogroup" collapsable={false} aria-label={label}>
       <ChoiceChip
         label={t('common.datePresets.all')}
         isSelected={!value}

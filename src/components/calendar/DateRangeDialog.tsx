@@ -67,7 +67,7 @@ export function DateRangeDialog({
         </>
       }>
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         size="small"
         color="secondaryText"
         style={styles.status}>

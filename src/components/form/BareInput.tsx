@@ -2,29 +2,43 @@ import {
   BottomSheetTextInput,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
+import {useRef} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {createStyles, useColors, useThemeMode} from '../../theme/theme';
 import {FONT_FAMILIES, TEXT_METRICS} from '../../theme/typography';
 
+type InputHandle = Pick<TextInput, 'focus' | 'setSelection'> | null | undefined;
+
 export interface BareInputProps extends TextInputProps {
-  inputRef?(input: Pick<TextInput, 'focus'> | null | undefined): void;
+  inputRef?(input: InputHandle): void;
 }
 
 /** A themed text input without a frame. Inside a sheet, it makes the sheet follow the keyboard. */
 export function BareInput({inputRef, style, ...props}: BareInputProps) {
+  const handleRef = useRef<InputHandle>(null);
   const styles = useStyles();
   const colors = useColors();
   const mode = useThemeMode();
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
   return (
     <Input
-      ref={inputRef}
+      ref={(input: InputHandle) => {
+        handleRef.current = input;
+        inputRef?.(input);
+      }}
       autoComplete="off"
       disableFullscreenUI
       keyboardAppearance={mode}
       cursorColor={colors.accent}
       placeholderTextColor={colors.secondaryText}
       {...props}
+      onFocus={event => {
+        // iOS ignores selectTextOnFocus when the focus comes from autoFocus.
+        if (props.autoFocus && props.selectTextOnFocus && props.value) {
+          handleRef.current?.setSelection(0, props.value.length);
+        }
+        props.onFocus?.(event);
+      }}
       style={[styles.input, style]}
     />
   );

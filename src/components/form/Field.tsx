@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import type {Control, FieldPathByValue, FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../Text';
+import {ErrorText} from './ErrorText';
 
 /** Binds a field to the form value at `name`, whose type is `Value`. */
 export interface FormFieldProps<Values extends FieldValues, Value> {
@@ -31,9 +32,7 @@ export function Field({
       </Text>
       {children}
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" size="small" color="error">
-          {errorMessage}
-        </Text>
+        <ErrorText message={errorMessage} />
       ) : (
         hint !== undefined && (
           <Text size="small" color="secondaryText">

@@ -31,7 +31,8 @@ export function SwitchRow({label, hint, value, onChange}: SwitchRowProps) {
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native switch ignores aria-label.
+        accessibilityLabel={label}
         accessibilityHint={hint}
         value={value}
         onValueChange={onChange}

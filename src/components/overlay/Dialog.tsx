@@ -3,6 +3,8 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_WIDTH, RADIUS} from '../../theme/metrics';
 import {createStyles} from '../../theme/theme';
+import {useKeyboardOwner} from '../layout/useKeyboardOwner';
+import {useLayout} from '../layout/useLayout';
 import {useSafePadding} from '../layout/useSafePadding';
 import {Text} from '../Text';
 import {Overlay} from './Overlay';
@@ -16,8 +18,14 @@ interface DialogProps {
   onRequestClose(): void;
 }
 
+/** Hidden while the keyboard is up in landscape. */
 export function DialogTitle({title}: {title: string}) {
   const styles = useStyles();
+  const {isShort} = useLayout();
+  const keyboardOwner = useKeyboardOwner();
+  if (isShort && keyboardOwner) {
+    return null;
+  }
   return (
     <Text role="heading" size="title" weight="semibold" style={styles.title}>
       {title}

@@ -50,7 +50,7 @@ export function ChoiceSheet<Value extends string | number>({
 }: ChoiceSheetProps<Value>) {
   return (
     <Sheet title={title} isPadded={false} onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
+      <View role="radiogroup" collapsable={false} aria-label={title}>
         {options.map(({value: optionValue, ...rowProps}) => (
           <ChoiceRow
             key={optionValue}

@@ -88,6 +88,7 @@ export function Overlay({
     const content = (
       <View
         role="dialog"
+        collapsable={false}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={styles.content}>

@@ -10,6 +10,7 @@ import {ANIMATION_DURATION_MS, MAX_WIDTH, RADIUS} from '../../theme/metrics';
 import {createStyles} from '../../theme/theme';
 import {IconButton} from '../IconButton';
 import {useFocusedInputScroll} from '../layout/useFocusedInputScroll';
+import {useKeyboardOwner} from '../layout/useKeyboardOwner';
 import {useLayout} from '../layout/useLayout';
 import {Text} from '../Text';
 
@@ -50,6 +51,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {width, isShort} = useLayout();
+  const isKeyboardUp = useKeyboardOwner() !== undefined;
   const {scrollRef, contentRef, handleViewportLayout} =
     useFocusedInputScroll<BottomSheetScrollViewMethods>();
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight(60);
@@ -85,7 +87,8 @@ export function SheetPanel({
       style={styles.sheet}>
       <View onLayout={handleHeaderLayout}>
         {!isShort && <View style={styles.handle} />}
-        <View style={styles.titleRow}>
+        <View
+          style={[styles.titleRow, isShort && isKeyboardUp && styles.hidden]}>
           <Text
             role="heading"
             size="title"
@@ -117,7 +120,11 @@ export function SheetPanel({
         onLayout={handleFooterLayout}
         style={[
           footer !== undefined && styles.footer,
-          {paddingBottom: Math.max(insets.bottom, isShort ? 8 : 16)},
+          {
+            paddingBottom: isKeyboardUp
+              ? 8
+              : Math.max(insets.bottom, isShort ? 8 : 16),
+          },
         ]}>
         {footer}
       </View>
@@ -147,6 +154,8 @@ const useStyles = createStyles(colors => ({
     paddingLeft: 16,
     paddingRight: 4,
   },
+  // In landscape, the keyboard leaves room only for one field and the footer.
+  hidden: {display: 'none'},
   title: {flex: 1, marginVertical: 8},
   paddedContent: {gap: 12, paddingHorizontal: 16, paddingVertical: 4},
   footer: {gap: 8, paddingHorizontal: 16, paddingTop: 12},

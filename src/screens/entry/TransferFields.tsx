@@ -65,7 +65,10 @@ export function TransferFields({
     <>
       {!isEditing && (
         <Field label={ledgerLabel}>
-          <WrapRow role="radiogroup" aria-label={ledgerLabel}>
+          <WrapRow
+            role="radiogroup"
+            collapsable={false}
+            aria-label={ledgerLabel}>
             {records.otherLedgers.map(({id, name}) => (
               <ChoiceChip
                 key={id}

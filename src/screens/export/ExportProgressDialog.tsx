@@ -29,7 +29,7 @@ export function ExportProgressDialog({
       }>
       {fraction === undefined ? (
         <View style={styles.row}>
-          <ActivityIndicator aria-label={title} color={colors.accent} />
+          <ActivityIndicator accessibilityLabel={title} color={colors.accent} />
           <Text size="small" color="secondaryText" style={styles.message}>
             {t('exporting.progress.rendering')}
           </Text>

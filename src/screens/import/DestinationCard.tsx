@@ -19,7 +19,7 @@ import {negateAmount} from '../../domain/money';
 import {validateFileName, validateLedgerName} from '../../domain/validation';
 import {DestinationFields} from './DestinationFields';
 import {findNewLedgerSlot} from './importOutcome';
-import {useAmountSize} from './useAmountSize';
+import {usePreviewAmountSize} from './usePreviewAmountSize';
 import type {DraftProps} from './useImportDraft';
 import type {NewLedgerControl} from './useImportForm';
 
@@ -88,7 +88,7 @@ function TotalFigures({draft, control, totals}: DestinationCardProps) {
     draft.plan?.currentBalanceMinor ??
     getEnteredBalance(openingBalance, isOverdrawn, currency, locale);
   const endMinor = startMinor + totals.depositsMinor - totals.paymentsMinor;
-  const size = useAmountSize(
+  const size = usePreviewAmountSize(
     Math.max(totals.depositsMinor, totals.paymentsMinor, Math.abs(endMinor)),
     currency,
   );

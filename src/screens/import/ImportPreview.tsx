@@ -1,7 +1,8 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {ProgressDialog} from '../../components/overlay/ProgressDialog';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 import type {ImportResult} from '../../services/import/importRows';
 import {CsvFileCard} from './CsvFileCard';
 import {DestinationCard} from './DestinationCard';
@@ -42,11 +43,16 @@ export function ImportPreview({
     () => getImportOutcome(draft, overruledLineNumbers),
     [draft, overruledLineNumbers],
   );
-  const {control, saveTask, submitImport} = useImportForm(
+  const {control, isDirty, saveTask, submitImport} = useImportForm(
     draft,
     overruledLineNumbers,
     onImported,
   );
+  const [initialDraft] = useState(draft);
+  useDiscardGuard(
+    isDirty || draft !== initialDraft || overruledLineNumbers.size > 0,
+  );
+
   // Other questions leave the rows provisional, and showing them would suggest an answer.
   const showsEntries = !plan && (!question || question.kind === 'columns');
 

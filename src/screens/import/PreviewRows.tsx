@@ -8,7 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../context/FormatProvider';
 import type {ImportRow} from '../../domain/import/importModel';
 import type {PlannedRow} from '../../services/import/matchPlan';
-import {useAmountSize} from './useAmountSize';
+import {usePreviewAmountSize} from './usePreviewAmountSize';
 
 function joinDetails(...details: (string | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -25,7 +25,7 @@ function RowSummary({
   details,
 }: EntryRowProps & {details: string}) {
   const {isLargeText} = useLayout();
-  const amountSize = useAmountSize(row.signedAmountMinor, currency);
+  const amountSize = usePreviewAmountSize(row.signedAmountMinor, currency);
   return (
     <View style={!isLargeText && styles.summary}>
       <View style={!isLargeText && styles.content}>

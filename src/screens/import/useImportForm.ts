@@ -89,5 +89,10 @@ export function useImportForm(
       onImported(await saveTask.runTask(options => saveRows(values, options))),
     );
 
-  return {control: form.control, saveTask, submitImport};
+  return {
+    control: form.control,
+    isDirty: form.formState.isDirty,
+    saveTask,
+    submitImport,
+  };
 }

@@ -51,7 +51,7 @@ export function LedgerTabs({
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}>
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" collapsable={false} style={styles.tabs}>
           {file.ledgers.map(({id, name}) => (
             <Tab
               key={id}

@@ -74,6 +74,7 @@ export function DifferenceFigures({
         role="status"
         aria-label={t('reconcile.difference')}
         aria-live="polite"
+        collapsable={false}
         style={columnStyle}>
         {differenceMinor === undefined ? (
           <>

@@ -44,7 +44,7 @@ function LedgerReports({
       title={t('reports.title', {name: ledger.name})}
       onBack={onBack}
       tabs={
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" collapsable={false} style={styles.tabs}>
           {TAB_NAMES.map(name => (
             <Tab
               key={name}

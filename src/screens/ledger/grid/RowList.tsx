@@ -101,11 +101,14 @@ export function RowList({
   }, [scrollTarget]);
 
   function handleViewportChange() {
-    const visibleRange = listRef.current?.computeVisibleIndices();
-    if (!visibleRange || visibleRange.startIndex < 0) {
+    const list = listRef.current;
+    const visibleRange = list?.computeVisibleIndices();
+    if (!list || !visibleRange || visibleRange.startIndex < 0) {
       return;
     }
-    const topIndex = span.start + visibleRange.startIndex;
+    // A list that cannot scroll gets no event to correct its initial offset.
+    const canScroll = rowCount * rowHeight > list.getWindowSize().height;
+    const topIndex = canScroll ? span.start + visibleRange.startIndex : 0;
     const centerIndex =
       span.start + (visibleRange.startIndex + visibleRange.endIndex) / 2;
     onTopIndexChange(topIndex);

@@ -64,7 +64,6 @@ function useCanFitAllFigures({
 /** The header of a low window. Figures that do not fit whole move to a sheet. */
 export function OneLineHeader({view, onCommand}: HeaderProps) {
   const {t} = useTranslation();
-  const {isWide} = useLayout();
   const canFitAllFigures = useCanFitAllFigures(view);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

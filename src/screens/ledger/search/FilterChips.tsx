@@ -65,7 +65,11 @@ export function FilterChips({view, filter, onChange}: FilterProps) {
             range: undefined,
           })}
       </ScrollView>
-      <Text isTabular aria-live="polite" size="small" color="secondaryText">
+      <Text
+        isTabular
+        accessibilityLiveRegion="polite"
+        size="small"
+        color="secondaryText">
         {t('ledger.search.matchSummary', {
           matchCount: matchTotals.entryCount,
           entryCount: view.totals.entryCount,

@@ -27,6 +27,7 @@ export function CategoryCard(props: CategoryCardProps) {
       controls={
         <WrapRow
           role="radiogroup"
+          collapsable={false}
           aria-label={t('reports.categories.direction')}
           style={styles.directions}>
           {DIRECTIONS.map(option => (

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BareInput} from '../../../../components/form/BareInput';
+import {ErrorText} from '../../../../components/form/ErrorText';
 import {IconButton} from '../../../../components/IconButton';
-import {Text} from '../../../../components/Text';
 import {useBackButton} from '../../../../components/useBackButton';
 import {isAmountColumn} from '../../../../domain/cellEdits';
 import {createStyles} from '../../../../theme/theme';
@@ -22,7 +22,12 @@ export function CellInput({edit, editor, layout}: CellInputProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const isAmount = isAmountColumn(edit.column);
-  useBackButton(editor.cancelEdit);
+
+  // Saves a valid cell, and abandons an invalid one.
+  useBackButton(() => {
+    editor.commitCell();
+    editor.cancelEdit();
+  });
 
   return (
     <View
@@ -61,8 +66,9 @@ export function CellInput({edit, editor, layout}: CellInputProps) {
 export function CellError({
   edit,
   editor,
+  message,
   layout: {columnWidths},
-}: CellInputProps) {
+}: CellInputProps & {message: string}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const amountColumnsWidth =
@@ -76,16 +82,12 @@ export function CellError({
 
   return (
     <View style={[styles.error, position]}>
-      <Text
-        role="alert"
-        aria-live="polite"
-        size="small"
+      <ErrorText
+        message={message}
         weight="medium"
-        color="error"
         numberOfLines={2}
-        style={styles.errorText}>
-        {edit.errorMessage}
-      </Text>
+        style={styles.errorText}
+      />
       <IconButton
         icon="close"
         color="error"

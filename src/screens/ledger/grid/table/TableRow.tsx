@@ -157,7 +157,12 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
           />
         </View>
         {cellEdit?.errorMessage !== undefined && (
-          <CellError edit={cellEdit} editor={cellEditor} layout={layout} />
+          <CellError
+            message={cellEdit.errorMessage}
+            edit={cellEdit}
+            editor={cellEditor}
+            layout={layout}
+          />
         )}
       </View>
     </SwipeRow>
