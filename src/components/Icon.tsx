@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import type {ColorName} from '../theme/colors';
 import {useColors} from '../theme/theme';
 
@@ -14,7 +15,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({name, size = 24, color = 'secondaryText'}: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'secondaryText',
+}: IconProps) {
   const colors = useColors();
   return (
     <MaterialDesignIcons
@@ -24,4 +29,4 @@ export function Icon({name, size = 24, color = 'secondaryText'}: IconProps) {
       color={colors[color]}
     />
   );
-}
+});

@@ -23,6 +23,8 @@ function createFormatters(
   dateFormat: DateFormat,
 ) {
   return {
+    /** For rows: `useTranslation` copies the i18n instance for each component that mounts. */
+    t,
     formatMoney: (
       amountMinor: number,
       currencyCode: string,

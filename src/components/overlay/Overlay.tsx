@@ -48,7 +48,7 @@ export function OverlayProvider({children}: PropsWithChildren) {
           <Animated.View
             key={id}
             aria-hidden={index < layers.size - 1}
-            exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+            exiting={FadeOut.duration(ANIMATION_DURATION_MS / 2)}
             style={StyleSheet.absoluteFill}>
             {content}
           </Animated.View>

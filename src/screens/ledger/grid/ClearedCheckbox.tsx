@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
+import {useFormatters} from '../../../context/FormatProvider';
 import type {Entry} from '../../../domain/model';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 
@@ -16,7 +16,7 @@ export function ClearedCheckbox({
   style,
   onToggle,
 }: ClearedCheckboxProps) {
-  const {t} = useTranslation();
+  const {t} = useFormatters();
   return (
     <Touchable
       role="checkbox"

@@ -19,8 +19,13 @@ import {
   slideSpan,
 } from './rowSpan';
 
-/** The window is read again each time the viewport has moved by this many rows. */
-const WINDOW_STEP = ROW_WINDOW_SIZE / 4;
+/** The window is read again when the viewport comes within this many rows of its edge. */
+const WINDOW_MARGIN = ROW_WINDOW_SIZE / 4;
+
+const DRAW_DISTANCE = 200;
+
+/** Without a limit, each slide of the span leaves more unused rows mounted. */
+const RECYCLE_POOL_SIZE = 4;
 
 /** A new object asks the list to bring that row into view. */
 export interface ScrollTarget {
@@ -109,10 +114,18 @@ export function RowList({
     // A list that cannot scroll gets no event to correct its initial offset.
     const canScroll = rowCount * rowHeight > list.getWindowSize().height;
     const topIndex = canScroll ? span.start + visibleRange.startIndex : 0;
-    const centerIndex =
-      span.start + (visibleRange.startIndex + visibleRange.endIndex) / 2;
+    const bottomIndex = span.start + visibleRange.endIndex;
     onTopIndexChange(topIndex);
-    onCenterIndexChange(Math.round(centerIndex / WINDOW_STEP) * WINDOW_STEP);
+    if (
+      Math.max(topIndex - WINDOW_MARGIN, 0) < startIndex ||
+      Math.min(bottomIndex + WINDOW_MARGIN, rowCount) > startIndex + rows.length
+    ) {
+      // Rounded, so that the scroll events during a read repeat one request.
+      onCenterIndexChange(
+        Math.round((topIndex + bottomIndex) / 2 / WINDOW_MARGIN) *
+          WINDOW_MARGIN,
+      );
+    }
     if (!isWithinSpan(topIndex, span, rowCount)) {
       setSpan(slideSpan(span, topIndex, rowCount));
     }
@@ -142,6 +155,8 @@ export function RowList({
         style={styles.list}
         data={rowIndexes}
         keyExtractor={String}
+        drawDistance={DRAW_DISTANCE}
+        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         initialScrollIndex={Math.min(mount.rowIndex, rowCount - 1) - span.start}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {AccessibilityActionEvent} from 'react-native';
 import {useFormatters} from '../../../context/FormatProvider';
 import {useToday} from '../../../context/TodayProvider';
@@ -7,9 +6,8 @@ import type {RowProps} from './gridProps';
 
 /** Returns the props with which a row reads as one sentence and offers its swipe actions to screen readers. */
 export function useRowAccessibility({row, currency, commands}: RowProps) {
-  const {t} = useTranslation();
   const today = useToday();
-  const {formatDate, formatMoney} = useFormatters();
+  const {t, formatDate, formatMoney} = useFormatters();
 
   const accessibilityActions = useMemo(
     () => [

@@ -1,5 +1,4 @@
 import {memo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {MoneyText} from '../../../../components/MoneyText';
 import {Text} from '../../../../components/Text';
@@ -33,10 +32,9 @@ interface TableRowProps extends RowProps, SwipeProps {
 
 export const TableRow = memo(function TableRow(props: TableRowProps) {
   const {row, currency, commands, layout, cellEdit, cellEditor} = props;
-  const {t} = useTranslation();
   const styles = useStyles();
   const getCellStyle = useCellStyle(layout);
-  const {formatDate, formatShortDate, formatMoney} = useFormatters();
+  const {t, formatDate, formatShortDate, formatMoney} = useFormatters();
   const accessibilityProps = useRowAccessibility(props);
 
   const amountText = formatMoney(row.amountMinor, currency);
