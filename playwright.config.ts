@@ -10,6 +10,7 @@ export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
   forbidOnly: true,
+  workers: '100%',
   reporter: 'dot',
   timeout: 90_000,
   expect: {timeout: 15_000},

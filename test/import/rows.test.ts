@@ -192,3 +192,11 @@ describe('balance column', () => {
     });
   });
 });
+
+test('a status phrase that names a failure is a row error', async () => {
+  const {errors} = await previewCsv(
+    'Date,Description,Amount,Status\n2025-03-04,Fare,-2.90,Completed\n2025-03-05,Shop,-20.00,Transaction declined\n',
+  );
+
+  expect(errors).toMatchObject([{lineNumber: 3, code: 'notCompleted'}]);
+});

@@ -21,8 +21,7 @@ async function buildNewFileRequest(rowCount, isOwnFormat = false) {
   return {
     file: {name: 'Imported'},
     fields: {name: 'Card', currency: 'USD', openingBalanceMinor: 0},
-    rows,
-    isOwnFormat,
+    rows: rows.map(row => ({...row, isOwnFormat})),
   };
 }
 

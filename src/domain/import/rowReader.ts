@@ -50,7 +50,7 @@ function readCleared(cells: Cells, format: RowFormat): boolean | CellError {
     return !format.isOwnFormat;
   }
   const status = findStatus(value);
-  if (status === 'failed') {
+  if (value.split(' ').some(word => findStatus(word) === 'failed')) {
     return {code: 'notCompleted', value};
   }
   return status === undefined && format.isOwnFormat

@@ -77,11 +77,7 @@ export function useImportForm(
         context.locale,
       ),
     };
-    return importIntoNewLedger(
-      context,
-      {file, fields, rows, isOwnFormat: format.isOwnFormat},
-      options,
-    );
+    return importIntoNewLedger(context, {file, fields, rows}, options);
   }
 
   const submitImport = () =>

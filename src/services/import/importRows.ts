@@ -67,13 +67,11 @@ interface NewLedgerRequest {
   fields: Omit<LedgerFields, 'openingDate'>;
   /** Oldest first. The ledger opens on the date of the first. */
   rows: readonly ImportRow[];
-  /** Rows of the app's own export take no fingerprint, so that a bank's rows can match them later. */
-  isOwnFormat: boolean;
 }
 
 export function importIntoNewLedger(
   context: ServiceContext,
-  {file, fields, rows, isOwnFormat}: NewLedgerRequest,
+  {file, fields, rows}: NewLedgerRequest,
   options: TaskOptions = {},
 ): Promise<ImportResult> {
   return context.storage.runInTransaction(async ({repository}) => {
@@ -88,7 +86,7 @@ export function importIntoNewLedger(
       ...fields,
       openingDate: rows[0]?.fields.date,
     });
-    const getFingerprint = isOwnFormat ? () => null : createFingerprinter();
+    const getFingerprint = createFingerprinter();
     await insertRows(
       context,
       repository,
