@@ -71,6 +71,7 @@ export function CurrencyPicker({
   const title = t('common.currencyPicker.title');
   return (
     <DialogFrame
+      hasDivider
       title={title}
       onRequestClose={onClose}
       actions={
@@ -89,7 +90,7 @@ export function CurrencyPicker({
 }
 
 const styles = StyleSheet.create({
-  container: {height: 464, flexShrink: 1},
+  container: {height: 464, flexShrink: 1, paddingHorizontal: 4},
   search: {marginHorizontal: 16, marginBottom: 8},
   noMatch: {padding: 24, textAlign: 'center'},
 });

@@ -9,13 +9,24 @@ import {useSafePadding} from '../layout/useSafePadding';
 import {Text} from '../Text';
 import {Overlay} from './Overlay';
 
+const CALENDAR_WIDTH = 352;
+const SIDE_PANEL_WIDTH = 168;
+
 interface DialogProps {
   title: string;
   /** Buttons, which stay visible while the content scrolls. */
   actions: ReactNode;
   /** For a calendar, whose seven columns need the whole width of a small phone. */
   isFullWidth?: boolean;
+  /** Separates the actions from a list that scrolls behind them. */
+  hasDivider?: boolean;
   onRequestClose(): void;
+}
+
+/** In a phone's landscape, a calendar needs the whole height, so the title and actions go beside it. */
+function useHasSidePanel(isFullWidth = false): boolean {
+  const {isShort, isLargeText} = useLayout();
+  return isFullWidth && isShort && !isLargeText;
 }
 
 /** Hidden while the keyboard is up in landscape. */
@@ -38,20 +49,36 @@ export function DialogFrame({
   title,
   actions,
   isFullWidth = false,
+  hasDivider = false,
   onRequestClose,
   children,
 }: PropsWithChildren<DialogProps>) {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const padding = useSafePadding(isFullWidth ? 4 : 20, 8);
+  const hasSidePanel = useHasSidePanel(isFullWidth);
 
   return (
     <Overlay label={title} onRequestClose={onRequestClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
         <View style={[styles.safeArea, padding, {marginTop: top}]}>
-          <View style={[styles.dialog, isFullWidth && styles.fullWidthDialog]}>
+          <View
+            style={[
+              styles.dialog,
+              isFullWidth && styles.fullWidthDialog,
+              hasSidePanel && styles.horizontalDialog,
+            ]}>
             {children}
-            <View style={styles.actions}>{actions}</View>
+            {hasSidePanel ? (
+              <View style={styles.sidePanel}>
+                <DialogTitle title={title} />
+                <View style={styles.sideActions}>{actions}</View>
+              </View>
+            ) : (
+              <View style={[styles.actions, hasDivider && styles.divided]}>
+                {actions}
+              </View>
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -65,10 +92,13 @@ export function Dialog({
   ...frameProps
 }: PropsWithChildren<DialogProps>) {
   const styles = useStyles();
+  const hasSidePanel = useHasSidePanel(frameProps.isFullWidth);
   return (
     <DialogFrame {...frameProps}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
-        <DialogTitle title={frameProps.title} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={[styles.scrollView, hasSidePanel && styles.sideContent]}>
+        {!hasSidePanel && <DialogTitle title={frameProps.title} />}
         <View style={!frameProps.isFullWidth && styles.paddedContent}>
           {children}
         </View>
@@ -93,7 +123,18 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.sheet,
   },
-  fullWidthDialog: {maxWidth: 352},
+  fullWidthDialog: {maxWidth: CALENDAR_WIDTH},
+  horizontalDialog: {
+    maxWidth: CALENDAR_WIDTH + SIDE_PANEL_WIDTH,
+    flexDirection: 'row',
+  },
+  sideContent: {width: CALENDAR_WIDTH, marginTop: 12},
+  sidePanel: {
+    width: SIDE_PANEL_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
+  sideActions: {gap: 8, marginTop: 'auto', padding: 12},
   scrollView: {flexGrow: 0},
   title: {paddingHorizontal: 20, paddingTop: 20, paddingBottom: 8},
   paddedContent: {gap: 12, paddingHorizontal: 20, paddingBottom: 8},
@@ -104,4 +145,5 @@ const useStyles = createStyles(colors => ({
     gap: 8,
     padding: 12,
   },
+  divided: {borderTopWidth: 1, borderColor: colors.divider},
 }));

@@ -50,17 +50,17 @@ export function SheetPanel({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {width, isShort} = useLayout();
+  const {width, height, isShort} = useLayout();
   const isKeyboardUp = useKeyboardOwner() !== undefined;
   const {scrollRef, contentRef, handleViewportLayout} =
     useFocusedInputScroll<BottomSheetScrollViewMethods>();
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight(60);
   const [contentHeight, handleContentLayout] = useMeasuredHeight(160);
   const [footerHeight, handleFooterLayout] = useMeasuredHeight(0);
-  const snapPoints = useMemo(
-    () => [headerHeight + contentHeight + footerHeight],
-    [headerHeight, contentHeight, footerHeight],
-  );
+  const panelHeight = headerHeight + contentHeight + footerHeight;
+  const snapPoints = useMemo(() => [panelHeight], [panelHeight]);
+  const topInset = insets.top + TOP_GAP;
+  const isScrollable = panelHeight > height - topInset;
   const sideMargin = Math.max(0, (width - MAX_WIDTH.sheet) / 2);
 
   return (
@@ -73,7 +73,7 @@ export function SheetPanel({
       enableOverDrag={false}
       enablePanDownToClose={canDragToClose}
       animationConfigs={ANIMATION_CONFIGS}
-      topInset={insets.top + TOP_GAP}
+      topInset={topInset}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       android_keyboardInputMode="adjustPan"
@@ -104,6 +104,9 @@ export function SheetPanel({
             onPress={onRequestClose}
           />
         </View>
+        {isScrollable && (
+          <View style={[styles.divider, styles.headerDivider]} />
+        )}
       </View>
       <BottomSheetScrollView
         ref={scrollRef}
@@ -126,6 +129,9 @@ export function SheetPanel({
               : Math.max(insets.bottom, isShort ? 8 : 16),
           },
         ]}>
+        {isScrollable && footer !== undefined && (
+          <View style={[styles.divider, styles.footerDivider]} />
+        )}
         {footer}
       </View>
     </BottomSheet>
@@ -157,6 +163,21 @@ const useStyles = createStyles(colors => ({
   // In landscape, the keyboard leaves room only for one field and the footer.
   hidden: {display: 'none'},
   title: {flex: 1, marginVertical: 8},
-  paddedContent: {gap: 12, paddingHorizontal: 16, paddingVertical: 4},
+  paddedContent: {
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    paddingBottom: 4,
+  },
+  // Positioned absolutely, so that a divider does not change the measured heights.
+  divider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.divider,
+  },
+  headerDivider: {bottom: 0},
+  footerDivider: {top: 0},
   footer: {gap: 8, paddingHorizontal: 16, paddingTop: 12},
 }));

@@ -63,6 +63,7 @@ export function RowGroup<Row extends {lineNumber: number}>({
       </Card>
       {isOpen && (
         <DialogFrame
+          hasDivider
           title={heading}
           onRequestClose={closeDialog}
           actions={
@@ -78,7 +79,9 @@ export function RowGroup<Row extends {lineNumber: number}>({
             data={rows}
             keyExtractor={row => String(row.lineNumber)}
             renderItem={({item}) => (
-              <View style={styles.divided}>{renderRow(item)}</View>
+              <View style={[styles.divided, styles.dialogRow]}>
+                {renderRow(item)}
+              </View>
             )}
             windowSize={5}
           />
@@ -90,5 +93,6 @@ export function RowGroup<Row extends {lineNumber: number}>({
 
 const useStyles = createStyles(colors => ({
   hint: {paddingHorizontal: 16, paddingVertical: 12},
+  dialogRow: {paddingHorizontal: 4},
   divided: {borderTopWidth: 1, borderColor: colors.divider},
 }));
