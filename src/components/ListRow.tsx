@@ -2,6 +2,7 @@ import {ListItem} from '@rneui/themed';
 import {View, type AccessibilityProps} from 'react-native';
 import {createStyles} from '../theme/theme';
 import {Icon, type IconName} from './Icon';
+import {useLayout} from './layout/useLayout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -30,6 +31,9 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const {isLargeText} = useLayout();
+  // A long subtitle wraps beside the value instead of moving it to the next line.
+  const canValueWrap = isLargeText || subtitle === undefined;
   return (
     <Touchable
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
@@ -43,20 +47,20 @@ export function ListRow({
             color={isDestructive ? 'error' : 'accent'}
           />
         )}
-        <View style={styles.content}>
-          <View style={styles.titleLine}>
-            <Text color={isDestructive ? 'error' : 'text'} style={styles.title}>
-              {title}
-            </Text>
-            {value !== undefined && (
-              <Text color="secondaryText" style={styles.title}>
-                {value}
+        <View style={[styles.content, canValueWrap && styles.wrappingContent]}>
+          <View style={styles.shrinkable}>
+            <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
+            {subtitle !== undefined && (
+              <Text size="small" color="secondaryText">
+                {subtitle}
               </Text>
             )}
           </View>
-          {subtitle !== undefined && (
-            <Text size="small" color="secondaryText">
-              {subtitle}
+          {value !== undefined && (
+            <Text
+              color="secondaryText"
+              style={canValueWrap ? styles.shrinkable : styles.inlineValue}>
+              {value}
             </Text>
           )}
         </View>
@@ -95,12 +99,14 @@ const useStyles = createStyles(colors => ({
     backgroundColor: 'transparent',
   },
   divided: {borderTopWidth: 1, borderColor: colors.divider},
-  content: {flex: 1},
-  titleLine: {
+  content: {
+    flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  title: {flexShrink: 1},
+  wrappingContent: {flexWrap: 'wrap'},
+  shrinkable: {flexShrink: 1},
+  inlineValue: {flexShrink: 0, maxWidth: '60%', textAlign: 'right'},
 }));

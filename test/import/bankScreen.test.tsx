@@ -80,6 +80,14 @@ describe('questions', () => {
     expect(screen.getByRole('button', {name: 'Import'})).toBeDisabled();
   });
 
+  test('an ambiguous date order shows a prompt as its value', async () => {
+    await renderPreview(samples.AMBIGUOUS_DATES);
+
+    expect(
+      screen.getByRole('button', {name: 'Date order, Choose…'}),
+    ).toBeOnTheScreen();
+  });
+
   test('the chosen date applies its order to every row', async () => {
     await renderPreview(samples.AMBIGUOUS_DATES);
 

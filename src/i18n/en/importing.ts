@@ -34,9 +34,9 @@ export const importing = {
   noDescription: 'No description',
   question: {
     encoding: {
-      title: 'This file isn’t UTF-8',
+      title: 'Some letters look wrong',
       message:
-        'Line {{lineNumber}} reads “{{example}}”. Most such files are Western; other encodings are listed under Encoding.',
+        'Line {{lineNumber}} reads “{{example}}”. Western fixes most files. For other languages, choose an encoding below.',
     },
     missingColumn: {
       title: 'Which column holds the {{role}}?',
@@ -87,7 +87,7 @@ export const importing = {
     newBalance: 'New balance',
   },
   notice: {
-    balancesAgree: 'The amounts agree with the file’s balance column.',
+    balancesAgree: 'The amounts agree with the file’s balances.',
     balancesDiffer_one:
       'The amounts don’t agree with the file’s balance column on line {{lineNumber}}. A row may be missing, skipped or misread.',
     balancesDiffer_other:
@@ -154,6 +154,7 @@ export const importing = {
     dateOrder: 'Date order',
     decimalMark: 'Decimal mark',
     encoding: 'Encoding',
+    unanswered: 'Choose…',
   },
   role: {
     date: 'Date',

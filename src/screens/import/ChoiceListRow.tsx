@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
 import {ChoiceSheet} from '../../components/overlay/MenuSheet';
 
@@ -21,12 +22,13 @@ export function ChoiceListRow<Value extends string>({
   onChange,
   ...rowProps
 }: ChoiceListRowProps<Value>) {
+  const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ListRow
         {...rowProps}
-        value={value && getLabel(value)}
+        value={value ? getLabel(value) : t('importing.format.unanswered')}
         trailingIcon="chevron-right"
         onPress={() => setIsOpen(true)}
       />

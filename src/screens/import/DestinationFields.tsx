@@ -8,7 +8,9 @@ import {ChoiceSheet} from '../../components/overlay/MenuSheet';
 import type {DraftProps} from './useImportDraft';
 
 const NEW_RECORD = 'new';
-const MAX_HALF_WIDTH_NAME_LENGTH = 16;
+const MAX_HALF_WIDTH_NAME_LENGTH = 13;
+/** In a narrower window, a half-width field wraps "New ledger". */
+const MIN_WIDTH_FOR_COLUMNS = 360;
 
 interface RecordFieldProps {
   label: string;
@@ -59,12 +61,13 @@ function RecordField({
 /** Selects the file and the ledger that receive the rows. */
 export function DestinationFields({draft, onChange}: DraftProps) {
   const {t} = useTranslation();
-  const {isWide} = useLayout();
+  const {width, fontScale, isWide} = useLayout();
   const {files, destination, settings, plan} = draft;
   const hasLongName = [destination?.file.name, plan?.ledger.name].some(
     (name = '') => name.length > MAX_HALF_WIDTH_NAME_LENGTH,
   );
-  const Container = hasLongName && !isWide ? Fragment : Columns;
+  const isNarrow = width < MIN_WIDTH_FOR_COLUMNS * fontScale;
+  const Container = isNarrow || (hasLongName && !isWide) ? Fragment : Columns;
 
   return (
     <Container>

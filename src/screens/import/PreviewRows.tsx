@@ -8,7 +8,11 @@ import {Touchable} from '../../components/Touchable';
 import {useFormatters} from '../../context/FormatProvider';
 import type {ImportRow} from '../../domain/import/importModel';
 import type {PlannedRow} from '../../services/import/matchPlan';
+import {estimateTextWidth} from '../../theme/typography';
 import {usePreviewAmountSize} from './usePreviewAmountSize';
+
+/** An amount wider than this fraction of the window goes below the description. */
+const MAX_INLINE_AMOUNT_RATIO = 1 / 3;
 
 function joinDetails(...details: (string | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -24,25 +28,36 @@ function RowSummary({
   currency,
   details,
 }: EntryRowProps & {details: string}) {
-  const {isLargeText} = useLayout();
+  const {width, fontScale, isLargeText} = useLayout();
+  const {formatMoney} = useFormatters();
   const amountSize = usePreviewAmountSize(row.signedAmountMinor, currency);
+  const amountWidth = estimateTextWidth(
+    formatMoney(row.signedAmountMinor, currency, 'always'),
+    amountSize,
+    fontScale,
+  );
+  const isAmountInline =
+    !isLargeText && amountWidth <= width * MAX_INLINE_AMOUNT_RATIO;
   return (
-    <View style={!isLargeText && styles.summary}>
-      <View style={!isLargeText && styles.content}>
-        <Text weight="medium" numberOfLines={2}>
+    <>
+      <View style={isAmountInline && styles.titleLine}>
+        <Text
+          weight="medium"
+          numberOfLines={2}
+          style={isAmountInline && styles.content}>
           {row.fields.description}
         </Text>
-        <Text size="small" color="secondaryText" numberOfLines={2}>
-          {details}
-        </Text>
+        <MoneyText
+          kind="change"
+          size={amountSize}
+          amountMinor={row.signedAmountMinor}
+          currency={currency}
+        />
       </View>
-      <MoneyText
-        kind="change"
-        size={amountSize}
-        amountMinor={row.signedAmountMinor}
-        currency={currency}
-      />
-    </View>
+      <Text size="small" color="secondaryText" numberOfLines={2}>
+        {details}
+      </Text>
+    </>
   );
 }
 
@@ -143,6 +158,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  summary: {flexDirection: 'row', gap: 12},
+  titleLine: {flexDirection: 'row', gap: 12},
   content: {flex: 1},
 });
