@@ -41,7 +41,10 @@ declare module 'i18next' {
   }
 }
 
-/** `{{count, integer}}` groups digits with the device's separator. */
+/**
+ * `{{count, integer}}` groups digits with the device's separator, and
+ * `{{date, nonBreaking}}` prevents a line break at the value's spaces.
+ */
 export function createI18n(separators: NumberSeparators): i18n {
   const instance = createInstance();
   instance.init({
@@ -53,6 +56,9 @@ export function createI18n(separators: NumberSeparators): i18n {
   });
   instance.services.formatter?.add('integer', (value: number) =>
     formatInteger(value, separators),
+  );
+  instance.services.formatter?.add('nonBreaking', (value: string) =>
+    value.replaceAll(' ', '\u00a0'),
   );
   return instance;
 }

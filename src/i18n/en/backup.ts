@@ -41,7 +41,7 @@ export const backup = {
     chooseAnother: 'Choose another file',
     checking: 'Checking the backup…',
     restoring: 'Restoring…',
-    madeOn: 'Backup of {{date}}',
+    madeOn: 'Backup of {{date, nonBreaking}}',
     filesToAdd: 'Files to add',
     addedAsCopy: 'Will be added as “{{name}}”',
     copiesTitle_one: '1 file is already here',

@@ -32,7 +32,7 @@ export const common = {
   },
   balanceField: {
     overdrawn: 'Overdrawn or owed',
-    overdrawnHint: 'The balance is below zero',
+    overdrawnHint: 'For a balance below zero',
   },
   currencyPicker: {
     title: 'Choose a currency',

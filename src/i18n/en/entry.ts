@@ -15,15 +15,15 @@ export const entry = {
   category: 'Category',
   memo: 'Memo',
   cleared: 'Cleared',
-  clearedHint: 'It is on your bank statement',
+  clearedHint: 'Once it’s on your bank statement',
   saveAndNew: 'Save & new',
   saved: 'Entry saved',
   delete: 'Delete entry',
   openingDate: {
     move: 'Move opening date',
-    title: 'Open {{ledgerName}} on {{date}}',
+    title: 'Start {{ledgerName}} on {{date}}',
     explanation:
-      'The opening balance of {{balance}} on {{openingDate}} already includes everything before it. Enter the balance on the new date, so that nothing counts twice.',
+      'The opening balance of {{balance}} on {{openingDate, nonBreaking}} already includes everything before it. Enter the balance on the new date, so that nothing counts twice.',
     balance: 'Balance at the start of {{date}}',
   },
   transfer: {

@@ -13,7 +13,7 @@ export const files = {
   },
   sort: {title: 'Sort by', modified: 'Last modified', name: 'Name'},
   modifiedToday: 'Modified today',
-  modifiedOn: 'Modified {{date}}',
+  modifiedOn: 'Modified {{date, nonBreaking}}',
   name: 'Name',
   namePlaceholder: 'Studio {{year}}',
   defaultCurrency: 'Default currency',

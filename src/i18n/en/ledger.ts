@@ -34,7 +34,7 @@ export const ledger = {
     amount: 'Amount',
   },
   totals: 'Totals',
-  filteredTotals: 'Totals of the matches',
+  filteredTotals: 'Totals of these rows',
   goToMonth: 'Go to month',
   empty: 'No entries — add your first deposit or payment',
   addFirstEntry: 'Add first entry',

@@ -21,17 +21,19 @@ export const reconcile = {
     noBalance:
       'Enter the closing balance from your statement, then tick each entry on it.',
     beforeOpeningDate:
-      'This ledger opens on {{date}}. Choose a statement from that day on.',
+      'This ledger opens on {{date, nonBreaking}}. Choose a statement from that day on.',
     finishedTitle: 'Reconciled',
-    finished: 'Your ledger agrees with the bank on {{date}}.',
-    notCleared: '{{description}} on {{date}} matches the difference.',
-    clearedByMistake: '{{description}} on {{date}} may be ticked by mistake.',
+    finished: 'Your ledger agrees with the bank on {{date, nonBreaking}}.',
+    notCleared:
+      '{{description}} on {{date, nonBreaking}} matches the difference.',
+    clearedByMistake:
+      '{{description}} on {{date, nonBreaking}} may be ticked by mistake.',
     shouldBeDeposit:
-      '{{description}} on {{date}} may be money in, not money out.',
+      '{{description}} on {{date, nonBreaking}} may be money in, not money out.',
     shouldBePayment:
-      '{{description}} on {{date}} may be money out, not money in.',
+      '{{description}} on {{date, nonBreaking}} may be money out, not money in.',
     reversedTransfer:
-      '{{description}} on {{date}} may go the wrong way. If so, delete it and enter it again.',
+      '{{description}} on {{date, nonBreaking}} may go the wrong way. If so, delete it and enter it again.',
     missing: {
       payment: 'Still off after ticking? A fee or payment may be missing.',
       deposit: 'Still off after ticking? A deposit or interest may be missing.',

@@ -7,7 +7,7 @@ export const reports = {
   direction: {in: 'In', out: 'Out'},
   net: 'Net',
   transfers: 'Transfers',
-  transfersApart: 'Transfers, counted apart',
+  transfersApart: 'Transfers, counted separately',
   chartError: "Couldn't draw this chart.",
   scaleSuffixes: {
     thousand: 'k',
