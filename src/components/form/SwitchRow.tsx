@@ -36,6 +36,8 @@ export function SwitchRow({label, hint, value, onChange}: SwitchRowProps) {
         accessibilityHint={hint}
         value={value}
         onValueChange={onChange}
+        // React Native Elements takes the thumb's color in the on state from `color`.
+        color={colors.onPrimary}
         thumbColor={colors.onPrimary}
         trackColor={{false: colors.outline, true: colors.primary}}
         ios_backgroundColor={colors.outline}

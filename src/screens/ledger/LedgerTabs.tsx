@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
+import {useLayout} from '../../components/layout/useLayout';
 import {Tab} from '../../components/Tab';
 import {useWrite} from '../../components/useWrite';
 import {MAX_LEDGER_COUNT} from '../../domain/model';
@@ -12,6 +13,8 @@ import {useAppDispatch} from '../../store/store';
 
 /** How much of the preceding tab stays visible. */
 const SCROLL_MARGIN = 56;
+/** Of the window's width, so that part of the next tab is always visible. */
+const MAX_TAB_WIDTH_RATIO = 0.7;
 
 export function LedgerTabs({
   file,
@@ -21,6 +24,7 @@ export function LedgerTabs({
   activeLedgerId: string;
 }) {
   const {t} = useTranslation();
+  const {width} = useLayout();
   const dispatch = useAppDispatch();
   const runWrite = useWrite();
   const scrollRef = useRef<ScrollView>(null);
@@ -57,6 +61,7 @@ export function LedgerTabs({
               key={id}
               label={name}
               isSelected={id === activeLedgerId}
+              style={{maxWidth: width * MAX_TAB_WIDTH_RATIO}}
               onPress={() => selectLedger(id)}
               onPosition={offset =>
                 setOffsetsByLedgerId(offsets => ({...offsets, [id]: offset}))

@@ -17,15 +17,18 @@ export interface HeaderProps extends ToolbarProps {
 export function CurrentBalance({
   view,
   isCompact = false,
+  maxAmountWidth,
 }: {
   view: LedgerView;
   isCompact?: boolean;
+  /** Defaults to the content width of a full-width card. */
+  maxAmountWidth?: number;
 }) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const {name, currency} = view.ledger;
   const balance = formatMoney(view.currentBalanceMinor, currency);
-  const findAmountSize = useAmountSize(currency);
+  const findAmountSize = useAmountSize(currency, maxAmountWidth);
   const size = findAmountSize(
     [view.currentBalanceMinor],
     isCompact ? 'title' : 'display',

@@ -20,8 +20,10 @@ function TabletHeader({view, onCommand}: HeaderProps) {
     <Card style={[styles.card, styles.wrappingRow]}>
       <View style={[styles.wrappingRow, styles.tabletFigures]}>
         <CurrentBalance view={view} />
-        <TodayBalance view={view} />
-        <OpeningAndClearedBalances view={view} onCommand={onCommand} />
+        <View style={[styles.wrappingRow, styles.secondaryFigures]}>
+          <TodayBalance view={view} />
+          <OpeningAndClearedBalances view={view} onCommand={onCommand} />
+        </View>
       </View>
       <View style={styles.tabletToolbar}>
         <InlineToolbar onCommand={onCommand} />
@@ -94,6 +96,7 @@ const styles = StyleSheet.create({
   // On one line the figures take the spare width; a wrapped toolbar takes its whole line.
   tabletFigures: {flexGrow: 100, maxWidth: '100%'},
   tabletToolbar: {flexGrow: 1, maxWidth: '100%'},
+  secondaryFigures: {maxWidth: '100%'},
   phoneRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

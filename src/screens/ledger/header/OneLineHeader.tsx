@@ -18,6 +18,10 @@ import {CompactToolbar} from './InlineToolbar';
 import type {ToolbarCommand} from './toolbarCommands';
 
 const FIGURE_GAP = 16;
+const LINE_INSET = 4;
+/** The paddings, and the Balances and Reconcile buttons. */
+const PORTRAIT_RESERVED_WIDTH =
+  2 * SCREEN_PADDING + LINE_INSET + 2 * MIN_TOUCH_SIZE;
 
 /** In points at a font scale of 1. */
 const MIN_TITLE_WIDTH = 96;
@@ -64,6 +68,7 @@ function useCanFitAllFigures({
 /** The header of a low window. Figures that do not fit whole move to a sheet. */
 export function OneLineHeader({view, onCommand}: HeaderProps) {
   const {t} = useTranslation();
+  const {width} = useLayout();
   const canFitAllFigures = useCanFitAllFigures(view);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -88,7 +93,11 @@ export function OneLineHeader({view, onCommand}: HeaderProps) {
         </View>
       ) : (
         <>
-          <CurrentBalance view={view} isCompact />
+          <CurrentBalance
+            view={view}
+            isCompact
+            maxAmountWidth={width - PORTRAIT_RESERVED_WIDTH}
+          />
           <IconButton
             icon="chevron-down"
             color="accent"
@@ -114,7 +123,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingLeft: 4,
+    paddingLeft: LINE_INSET,
   },
   figures: {
     flex: 1,

@@ -101,6 +101,7 @@ export function CategoryBreakdown({
   // On a tablet the card is as tall as the two beside it, which leaves room above the list.
   const isSideBySide =
     (isShort || !hasTwoColumns) && spareWidth >= DONUT_SIZE.min * fontScale;
+  const canListOverflow = isShort || extraCount > 0;
   const donutSize = Math.min(
     isSideBySide ? spareWidth : width,
     isLargeText ? DONUT_SIZE.largeTextMax : DONUT_SIZE.max,
@@ -117,7 +118,7 @@ export function CategoryBreakdown({
     <View style={[styles.breakdown, isSideBySide && styles.sideBySide]}>
       <View
         style={
-          isSideBySide && extraCount > 0
+          isSideBySide && canListOverflow
             ? styles.topDonut
             : styles.centeredDonut
         }>
