@@ -3,6 +3,18 @@ import {defineScene, fillField, openFile, waitForText} from '../scene';
 import {swipeRowLeft} from '../swipeRow';
 
 const getLastRow = (page: Page) => page.getByRole('button', {name: /^Row 67,/});
+const openRowMenu = (page: Page) => getLastRow(page).click({delay: 700});
+const pressDialogButton = (title: string, name: string) => (page: Page) =>
+  page
+    .getByRole('dialog', {name: title})
+    .getByRole('button', {name, exact: true})
+    .click();
+const REQUEST_DELETION = [
+  openFile,
+  openRowMenu,
+  pressDialogButton('Studio insurance', 'Delete'),
+  waitForText('Delete this entry?'),
+];
 
 export const LEDGER_SCENES = [
   defineScene('ledger', 'studio', openFile),
@@ -22,8 +34,34 @@ export const LEDGER_SCENES = [
     'ledger-row-menu',
     'studio',
     openFile,
-    page => getLastRow(page).click({delay: 700}),
+    openRowMenu,
     waitForText('Move up'),
+  ),
+  defineScene(
+    'ledger-edit',
+    'studio',
+    openFile,
+    openRowMenu,
+    pressDialogButton('Studio insurance', 'Edit'),
+    waitForText('Edit entry'),
+  ),
+  defineScene('ledger-delete', 'studio', ...REQUEST_DELETION),
+  defineScene(
+    'ledger-undo',
+    'studio',
+    ...REQUEST_DELETION,
+    pressDialogButton('Delete this entry?', 'Delete'),
+    waitForText('Undo'),
+  ),
+  defineScene(
+    'ledger-date-range',
+    'studio',
+    openFile,
+    'Search',
+    'Filters',
+    page => page.getByText('Choose…').click(),
+    /March 3, 2027/,
+    /March 17, 2027/,
   ),
   defineScene('ledger-month', 'studio', openFile, /Go to month/),
   defineScene(
