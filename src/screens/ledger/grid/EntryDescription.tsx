@@ -37,7 +37,7 @@ export function EntryDescription({
 }
 
 const useStyles = createStyles(colors => ({
-  description: {flexShrink: 1},
+  description: {flexShrink: 1, minWidth: 0},
   tag: {
     flexShrink: 0,
     overflow: 'hidden',

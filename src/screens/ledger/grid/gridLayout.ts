@@ -37,6 +37,8 @@ export interface CardLayout {
   balanceWidth: number;
   /** Three lines, with the balance below the amount. */
   isStacked: boolean;
+  /** Otherwise the date precedes the description. */
+  isDateBesideAmount: boolean;
 }
 
 /** From most to least spacious. `textWidth` is the least that reference, description and category share. */
@@ -52,8 +54,8 @@ const TABLE_DENSITIES = [
     textSize: 'small',
     cellPadding: 8,
     hasShortDates: false,
-    clearedWidth: 60,
-    textWidth: 300,
+    clearedWidth: 72,
+    textWidth: 288,
   },
   {
     textSize: 'small',
@@ -158,7 +160,7 @@ export function calculateTableLayout(
 }
 
 export function calculateCardLayout(
-  texts: {amount: string; balance: string},
+  texts: {amount: string; balance: string; shortDate: string},
   width: number,
   fontScale: number,
 ): CardLayout {
@@ -180,5 +182,10 @@ export function calculateCardLayout(
     amountSize,
     balanceWidth: estimateTextWidth(texts.balance, amountSize, fontScale),
     isStacked,
+    isDateBesideAmount:
+      isStacked &&
+      estimateTextWidth(texts.shortDate, 'small', fontScale) +
+        estimateTextWidth(texts.amount, amountSize, fontScale) <
+        contentWidth,
   };
 }

@@ -46,7 +46,11 @@ export function useGridLayout(
       balance,
     };
     return {
-      cardLayout: calculateCardLayout({amount, balance}, gridWidth, fontScale),
+      cardLayout: calculateCardLayout(
+        {...dates, amount, balance},
+        gridWidth,
+        fontScale,
+      ),
       tableLayout: isWide
         ? calculateTableLayout(tableTexts, gridWidth, fontScale)
         : undefined,

@@ -28,7 +28,7 @@ export function EntryCard(props: EntryCardProps) {
       size="small"
       color="secondaryText"
       numberOfLines={1}
-      style={layout.isStacked ? styles.flexibleText : styles.date}>
+      style={layout.isDateBesideAmount ? styles.flexibleText : styles.date}>
       {formatShortDate(row.date)}
     </Text>
   );
@@ -76,31 +76,21 @@ export function EntryCard(props: EntryCardProps) {
         onPress={() => commands.openEditor({mode: 'edit', entry: row})}
         onLongPress={() => commands.openMenu(row)}
         style={styles.body}>
-        {layout.isStacked ? (
-          <>
-            <View style={styles.line}>{description}</View>
-            <View style={styles.line}>
-              {date}
-              {amount}
-            </View>
-            <View style={styles.line}>
-              {details}
-              {balance}
-            </View>
-          </>
-        ) : (
-          <>
-            <View style={styles.line}>
-              {date}
-              {description}
-            </View>
-            <View style={styles.line}>
-              {details}
-              {amount}
-              {balance}
-            </View>
-          </>
+        <View style={styles.line}>
+          {!layout.isDateBesideAmount && date}
+          {description}
+        </View>
+        {layout.isStacked && (
+          <View style={[styles.line, styles.amountLine]}>
+            {layout.isDateBesideAmount && date}
+            {amount}
+          </View>
         )}
+        <View style={styles.line}>
+          {details}
+          {!layout.isStacked && amount}
+          {balance}
+        </View>
       </Touchable>
     </View>
   );
@@ -116,6 +106,7 @@ const useStyles = createStyles(colors => ({
   highlighted: {backgroundColor: colors.primaryContainer},
   body: {flex: 1, justifyContent: 'center', gap: 2, paddingRight: CARD_GAP},
   line: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  amountLine: {justifyContent: 'flex-end'},
   date: {minWidth: 48, flexShrink: 0, paddingRight: 4},
   flexibleText: {flex: 1},
   balance: {textAlign: 'right'},

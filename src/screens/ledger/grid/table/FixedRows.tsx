@@ -70,6 +70,7 @@ export function TotalsRow({
   const {isShort} = useLayout();
   const getCellStyle = useCellStyle(layout);
   const {matchTotals} = view.rowWindow;
+  const isFiltered = matchTotals.entryCount < view.totals.entryCount;
   const moneyProps = {currency: view.ledger.currency, size: layout.textSize};
 
   return (
@@ -78,11 +79,7 @@ export function TotalsRow({
       role="summary"
       style={[styles.row, styles.totalsRow, isShort && styles.shortRow]}>
       <Text size={layout.textSize} weight="semibold" style={styles.totalsLabel}>
-        {t(
-          matchTotals.entryCount < view.totals.entryCount
-            ? 'ledger.filteredTotals'
-            : 'ledger.totals',
-        )}
+        {t(isFiltered ? 'ledger.filteredTotals' : 'ledger.totals')}
       </Text>
       <View style={getCellStyle('payment')}>
         <MoneyText {...moneyProps} amountMinor={matchTotals.paymentsMinor} />
@@ -96,7 +93,9 @@ export function TotalsRow({
       </View>
       <View style={getCellStyle('cleared')} />
       <View style={getCellStyle('balance')}>
-        <MoneyText {...moneyProps} amountMinor={view.currentBalanceMinor} />
+        {!isFiltered && (
+          <MoneyText {...moneyProps} amountMinor={view.currentBalanceMinor} />
+        )}
       </View>
     </View>
   );
