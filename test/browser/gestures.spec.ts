@@ -3,6 +3,7 @@ import {
   openFile,
   openPreview,
   pressButton,
+  waitUntilSettled,
   WINDOW_SIZES,
 } from '../../dev/screenshots/scene';
 import {swipeRowLeft} from '../../dev/screenshots/swipeRow';
@@ -63,6 +64,41 @@ test('dragging a sheet down closes it', async ({page}) => {
   await page.mouse.down();
   await page.mouse.move(180, 830, {steps: 10});
   await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('dragging a sheet past the bottom edge closes it', async ({page}) => {
+  await pressButton(page, 'Ledger settings');
+  await page.getByRole('heading', {name: 'Ledger settings'}).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(180, WINDOW_SIZES.phone.height + 200, {steps: 10});
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a sheet absorbs a tap until it has slid in', async ({page}) => {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 3_600_000);
+  await pressButton(page, 'Ledger settings');
+  await page.getByRole('dialog').waitFor();
+
+  await page.mouse.click(180, 20);
+  await page.clock.resume();
+  await waitUntilSettled(page);
+
+  await expect(
+    page.getByRole('heading', {name: 'Ledger settings'}),
+  ).toBeInViewport();
+});
+
+test('a tap on the backdrop closes an open sheet', async ({page}) => {
+  await pressButton(page, 'Ledger settings');
+  await page.getByRole('heading', {name: 'Ledger settings'}).hover();
+
+  await page.mouse.click(180, 20);
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type LayoutChangeEvent} from 'react-native';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ANIMATION_DURATION_MS, MAX_WIDTH, RADIUS} from '../../theme/metrics';
 import {createStyles} from '../../theme/theme';
@@ -13,6 +13,7 @@ import {useFocusedInputScroll} from '../layout/useFocusedInputScroll';
 import {useKeyboardOwner} from '../layout/useKeyboardOwner';
 import {useLayout} from '../layout/useLayout';
 import {Text} from '../Text';
+import {useSheetTransition} from './useSheetTransition';
 
 const ANIMATION_CONFIGS = {duration: ANIMATION_DURATION_MS};
 const TOP_GAP = 8;
@@ -54,6 +55,9 @@ export function SheetPanel({
   const isKeyboardUp = useKeyboardOwner() !== undefined;
   const {scrollRef, contentRef, handleViewportLayout} =
     useFocusedInputScroll<BottomSheetScrollViewMethods>();
+  const {animatedIndex, isOpening} = useSheetTransition(
+    () => canDragToClose && onRequestClose(),
+  );
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight(60);
   const [contentHeight, handleContentLayout] = useMeasuredHeight(160);
   const [footerHeight, handleFooterLayout] = useMeasuredHeight(0);
@@ -64,77 +68,86 @@ export function SheetPanel({
   const sideMargin = Math.max(0, (width - MAX_WIDTH.sheet) / 2);
 
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      enablePanDownToClose={canDragToClose}
-      animationConfigs={ANIMATION_CONFIGS}
-      topInset={topInset}
-      keyboardBehavior="interactive"
-      keyboardBlurBehavior="restore"
-      android_keyboardInputMode="adjustPan"
-      handleComponent={null}
-      backgroundComponent={null}
-      onClose={onRequestClose}
-      containerStyle={{
-        marginLeft: insets.left + sideMargin,
-        marginRight: insets.right + sideMargin,
-      }}
-      style={styles.sheet}>
-      <View onLayout={handleHeaderLayout}>
-        {!isShort && <View style={styles.handle} />}
-        <View
-          style={[styles.titleRow, isShort && isKeyboardUp && styles.hidden]}>
-          <Text
-            role="heading"
-            size="title"
-            weight="semibold"
-            numberOfLines={2}
-            style={styles.title}>
-            {title}
-          </Text>
-          {headerAction}
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onRequestClose}
-          />
+    <>
+      <BottomSheet
+        animatedIndex={animatedIndex}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        // Otherwise the sheet has padding below the screen, which is laid out again on every frame of a slide.
+        overDragResistanceFactor={0}
+        enablePanDownToClose={canDragToClose}
+        animationConfigs={ANIMATION_CONFIGS}
+        topInset={topInset}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        android_keyboardInputMode="adjustPan"
+        handleComponent={null}
+        backgroundComponent={null}
+        onClose={onRequestClose}
+        containerStyle={{
+          marginLeft: insets.left + sideMargin,
+          marginRight: insets.right + sideMargin,
+        }}
+        style={styles.sheet}>
+        <View onLayout={handleHeaderLayout}>
+          {!isShort && <View style={styles.handle} />}
+          <View
+            style={[styles.titleRow, isShort && isKeyboardUp && styles.hidden]}>
+            <Text
+              role="heading"
+              size="title"
+              weight="semibold"
+              numberOfLines={2}
+              style={styles.title}>
+              {title}
+            </Text>
+            {headerAction}
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onRequestClose}
+            />
+          </View>
+          {isScrollable && (
+            <View style={[styles.divider, styles.headerDivider]} />
+          )}
         </View>
-        {isScrollable && (
-          <View style={[styles.divider, styles.headerDivider]} />
-        )}
-      </View>
-      <BottomSheetScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        onLayout={handleViewportLayout}>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={handleViewportLayout}>
+          <View
+            ref={contentRef}
+            onLayout={handleContentLayout}
+            style={isPadded && styles.paddedContent}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
         <View
-          ref={contentRef}
-          onLayout={handleContentLayout}
-          style={isPadded && styles.paddedContent}>
-          {children}
+          onLayout={handleFooterLayout}
+          style={[
+            footer !== undefined && styles.footer,
+            {
+              paddingBottom: isKeyboardUp
+                ? 8
+                : Math.max(insets.bottom, isShort ? 8 : 16),
+            },
+          ]}>
+          {isScrollable && footer !== undefined && (
+            <View style={[styles.divider, styles.footerDivider]} />
+          )}
+          {footer}
         </View>
-      </BottomSheetScrollView>
-      <View
-        onLayout={handleFooterLayout}
-        style={[
-          footer !== undefined && styles.footer,
-          {
-            paddingBottom: isKeyboardUp
-              ? 8
-              : Math.max(insets.bottom, isShort ? 8 : 16),
-          },
-        ]}>
-        {isScrollable && footer !== undefined && (
-          <View style={[styles.divider, styles.footerDivider]} />
-        )}
-        {footer}
-      </View>
-    </BottomSheet>
+      </BottomSheet>
+      {/* Absorbs touches, so that the second tap of a double tap reaches neither the backdrop nor a moving control. */}
+      {isOpening && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </>
   );
 }
 
