@@ -5,6 +5,7 @@
  */
 import {
   createContext,
+  Fragment,
   useContext,
   useId,
   useLayoutEffect,
@@ -20,6 +21,9 @@ import {useRequiredContext} from '../../context/useRequiredContext';
 import {ANIMATION_DURATION_MS} from '../../theme/metrics';
 import {createStyles} from '../../theme/theme';
 import {useBackButton} from '../useBackButton';
+
+const FADE_IN = FadeIn.duration(ANIMATION_DURATION_MS);
+const FADE_OUT = FadeOut.duration(ANIMATION_DURATION_MS);
 
 /** Content by overlay id, bottom first. */
 type Layers = ReadonlyMap<string, ReactNode>;
@@ -45,13 +49,20 @@ export function OverlayProvider({children}: PropsWithChildren) {
           {children}
         </View>
         {Array.from(layers, ([id, content], index) => (
-          <Animated.View
-            key={id}
-            aria-hidden={index < layers.size - 1}
-            exiting={FadeOut.duration(ANIMATION_DURATION_MS / 2)}
-            style={StyleSheet.absoluteFill}>
-            {content}
-          </Animated.View>
+          <Fragment key={id}>
+            {/* Only the backdrop fades out, so that the result of a save is uncovered at once. */}
+            <Animated.View
+              entering={FADE_IN}
+              exiting={FADE_OUT}
+              style={styles.backdrop}
+            />
+            <View
+              aria-hidden={index < layers.size - 1}
+              collapsable={false}
+              style={StyleSheet.absoluteFill}>
+              {content}
+            </View>
+          </Fragment>
         ))}
       </HasOverlayContext>
     </SetLayersContext>
@@ -92,17 +103,13 @@ export function Overlay({
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={styles.content}>
-        <Animated.View
+        <Pressable
           aria-hidden
-          entering={FadeIn.duration(ANIMATION_DURATION_MS)}
-          style={styles.backdrop}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onRequestClose}
-            style={styles.content}
-          />
-        </Animated.View>
+          accessible={false}
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </View>
     );
@@ -122,5 +129,10 @@ export function Overlay({
 
 const useStyles = createStyles(colors => ({
   content: {flex: 1},
-  backdrop: {position: 'absolute', inset: 0, backgroundColor: colors.backdrop},
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.backdrop,
+  },
 }));
