@@ -2,6 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -26,6 +27,9 @@ const DRAW_DISTANCE = 200;
 
 /** Without a limit, each slide of the span leaves more unused rows mounted. */
 const RECYCLE_POOL_SIZE = 4;
+
+/** The rows are equal, so the first screenful needs one measure pass, not FlashList's default of one for every two rows. */
+const OVERRIDE_PROPS = {initialDrawBatchSize: 40};
 
 /** A new object asks the list to bring that row into view. */
 export interface ScrollTarget {
@@ -68,6 +72,16 @@ export function RowList({
     () => listSpanIndexes(span, rowCount),
     [span, rowCount],
   );
+
+  // FlashList's first frame has the rows from `initialScrollIndex` down, so the newest row would appear alone.
+  const [listHeight, setListHeight] = useState(rowHeight);
+  useLayoutEffect(() => {
+    if (listRef.current) {
+      setListHeight(listRef.current.getWindowSize().height);
+    }
+  }, [mount.key]);
+  const lastTopIndex = rowCount - Math.ceil(listHeight / rowHeight);
+  const initialIndex = Math.max(0, Math.min(mount.rowIndex, lastTopIndex));
 
   function remountAt(rowIndex: number) {
     setSpan(createSpanAround(rowIndex, rowCount));
@@ -157,7 +171,11 @@ export function RowList({
         keyExtractor={String}
         drawDistance={DRAW_DISTANCE}
         maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
-        initialScrollIndex={Math.min(mount.rowIndex, rowCount - 1) - span.start}
+        initialScrollIndex={initialIndex - span.start}
+        initialScrollIndexParams={{
+          viewOffset: (mount.rowIndex - initialIndex) * rowHeight,
+        }}
+        overrideProps={OVERRIDE_PROPS}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         onLoad={handleViewportChange}
