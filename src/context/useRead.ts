@@ -19,6 +19,7 @@ type Outcome<Data> =
  * Calls a read service, and calls it again when `request` changes or a write
  * commits. Behind another screen, it waits until its own has focus again.
  * `read` must be a module-level function, and `request` a primitive or memoized.
+ * `initialData` is returned until the first result arrives.
  */
 export function useRead<Data>(
   read: (context: ServiceContext) => Promise<Data>,
@@ -26,14 +27,18 @@ export function useRead<Data>(
 export function useRead<Data, Request>(
   read: (context: ServiceContext, request: Request) => Promise<Data>,
   request: Request,
+  initialData?: Data,
 ): ReadState<Data>;
 export function useRead<Data, Request>(
   read: (context: ServiceContext, request?: Request) => Promise<Data>,
   request?: Request,
+  initialData?: Data,
 ): ReadState<Data> {
   const context = useServiceContext();
   const navigation = useContext(NavigationContext);
-  const [outcome, setOutcome] = useState<Outcome<Data>>();
+  const [outcome, setOutcome] = useState<Outcome<Data> | undefined>(
+    initialData && {data: initialData},
+  );
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {

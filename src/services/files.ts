@@ -63,18 +63,24 @@ export function listFileSummaries(
   });
 }
 
+export function toFileOutline(
+  file: LedgerFile,
+  ledgers: readonly Ledger[],
+): FileOutline {
+  return {
+    id: file.id,
+    name: file.name,
+    ledgers: ledgers.map(({id, name}) => ({id, name})),
+  };
+}
+
 export function readFileOutline(
   context: ServiceContext,
   fileId: string,
 ): Promise<FileOutline> {
   return context.storage.runRead(async ({repository}) => {
     const file = await getFile(repository, fileId);
-    const ledgers = await repository.listLedgers(fileId);
-    return {
-      id: file.id,
-      name: file.name,
-      ledgers: ledgers.map(({id, name}) => ({id, name})),
-    };
+    return toFileOutline(file, await repository.listLedgers(fileId));
   });
 }
 

@@ -7,7 +7,7 @@ import {Screen} from '../../components/layout/Screen';
 import {MenuSheet} from '../../components/overlay/MenuSheet';
 import {ReadFallback} from '../../components/ReadFallback';
 import {useRead} from '../../context/useRead';
-import {listFileSummaries} from '../../services/files';
+import {listFileSummaries, toFileOutline} from '../../services/files';
 import type {ScreenProps} from '../routes';
 import {FileList} from './FileList';
 import {NewFileSheet} from './NewFileSheet';
@@ -23,7 +23,11 @@ export function FilesScreen({navigation}: ScreenProps<'Files'>) {
 
   function handleOpenFile(fileId: string) {
     closeSheet();
-    navigation.navigate('FileView', {fileId});
+    const summary = summaries.data?.find(({file}) => file.id === fileId);
+    navigation.navigate('FileView', {
+      fileId,
+      initialOutline: summary && toFileOutline(summary.file, summary.ledgers),
+    });
   }
 
   function renderContent() {

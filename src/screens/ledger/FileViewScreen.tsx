@@ -13,9 +13,9 @@ import {LedgerPane} from './LedgerPane';
 import {LedgerTabs} from './LedgerTabs';
 
 export function FileViewScreen({navigation, route}: ScreenProps<'FileView'>) {
-  const {fileId} = route.params;
+  const {fileId, initialOutline} = route.params;
   const {t} = useTranslation();
-  const outline = useRead(readFileOutline, fileId);
+  const outline = useRead(readFileOutline, fileId, initialOutline);
   const selectedLedgerId = useAppSelector(
     state => state.fileView.activeLedgerIdsByFileId[fileId],
   );
