@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -14,7 +15,7 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   size = 'body',
   weight = 'regular',
   color = 'text',
@@ -35,7 +36,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const useColorStyles = createStyles(colors =>
   Object.fromEntries(

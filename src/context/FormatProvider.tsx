@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 import {createContext, useMemo, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AmountErrorCode} from '../domain/amountInput';
+import {COLUMNS, type Column} from '../domain/columns';
 import {getCurrency} from '../domain/currencies';
 import {
   formatDate,
@@ -25,6 +26,10 @@ function createFormatters(
   return {
     /** For rows: `useTranslation` copies the i18n instance for each component that mounts. */
     t,
+    /** Translated once, since every table cell is labeled with one. */
+    columnLabels: Object.fromEntries(
+      COLUMNS.map(column => [column, t(`ledger.column.${column}`)]),
+    ) as Record<Column, string>,
     formatMoney: (
       amountMinor: number,
       currencyCode: string,

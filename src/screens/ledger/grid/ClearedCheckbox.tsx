@@ -1,18 +1,21 @@
+import {memo} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {useFormatters} from '../../../context/FormatProvider';
-import type {Entry} from '../../../domain/model';
+
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 
 interface ClearedCheckboxProps {
-  entry: Entry;
+  description: string;
+  isCleared: boolean;
   style?: StyleProp<ViewStyle>;
-  onToggle(entry: Entry): void;
+  onToggle(): void;
 }
 
-export function ClearedCheckbox({
-  entry,
+export const ClearedCheckbox = memo(function ClearedCheckbox({
+  description,
+  isCleared,
   style,
   onToggle,
 }: ClearedCheckboxProps) {
@@ -20,20 +23,18 @@ export function ClearedCheckbox({
   return (
     <Touchable
       role="checkbox"
-      aria-checked={entry.cleared}
-      aria-label={t('ledger.row.clearedLabel', {
-        description: entry.description,
-      })}
-      onPress={() => onToggle(entry)}
+      aria-checked={isCleared}
+      aria-label={t('ledger.row.clearedLabel', {description})}
+      onPress={onToggle}
       style={[styles.checkbox, style]}>
       <Icon
-        name={entry.cleared ? 'check-circle' : 'circle-outline'}
+        name={isCleared ? 'check-circle' : 'circle-outline'}
         size={22}
-        color={entry.cleared ? 'accent' : 'secondaryText'}
+        color={isCleared ? 'accent' : 'secondaryText'}
       />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   checkbox: {

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {MoneyText} from '../../../../components/MoneyText';
 import {Text} from '../../../../components/Text';
 import {Touchable} from '../../../../components/Touchable';
+import {useStableCallback} from '../../../../components/useStableCallback';
 import {useFormatters} from '../../../../context/FormatProvider';
 import {getSignedAmount} from '../../../../domain/balances';
 import {createStyles} from '../../../../theme/theme';
@@ -20,6 +21,7 @@ export function EntryCard(props: EntryCardProps) {
   const styles = useStyles();
   const {formatShortDate} = useFormatters();
   const accessibilityProps = useRowAccessibility(props);
+  const toggleCleared = useStableCallback(() => commands.toggleCleared(row));
 
   const description = <EntryDescription entry={row} weight="semibold" />;
   const date = (
@@ -70,7 +72,11 @@ export function EntryCard(props: EntryCardProps) {
         isHighlighted && styles.highlighted,
         {height: layout.rowHeight},
       ]}>
-      <ClearedCheckbox entry={row} onToggle={commands.toggleCleared} />
+      <ClearedCheckbox
+        description={row.description}
+        isCleared={row.cleared}
+        onToggle={toggleCleared}
+      />
       <Touchable
         {...accessibilityProps}
         onPress={() => commands.openEditor({mode: 'edit', entry: row})}

@@ -8,6 +8,7 @@ import type {TableLayout} from '../gridLayout';
 import type {GridProps} from '../gridProps';
 import {RowList} from '../RowList';
 import {useGridScroll} from '../useGridScroll';
+import {useCellStyles} from './cellStyles';
 import {HeadingRow, TotalsRow} from './FixedRows';
 import {TableRow} from './TableRow';
 import {useCellEditing} from './useCellEditing';
@@ -29,11 +30,16 @@ export function EntryTable({
     view.ledger.currency,
     commands.saveChanges,
   );
+  const cellStyles = useCellStyles(layout);
   const [dateEntry, setDateEntry] = useState<Entry>();
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <HeadingRow layout={layout} monthButtonProps={monthButtonProps} />
+      <HeadingRow
+        layout={layout}
+        cellStyles={cellStyles}
+        monthButtonProps={monthButtonProps}
+      />
       <RowList
         key={listKey}
         {...listProps}
@@ -43,6 +49,7 @@ export function EntryTable({
           <TableRow
             row={row}
             layout={layout}
+            cellStyles={cellStyles}
             currency={view.ledger.currency}
             commands={commands}
             cellEdit={cellEdit?.entry.id === row.id ? cellEdit : undefined}
@@ -55,7 +62,7 @@ export function EntryTable({
           />
         )}
       />
-      <TotalsRow layout={layout} view={view} />
+      <TotalsRow layout={layout} cellStyles={cellStyles} view={view} />
       {dateEntry && (
         <DateDialog
           title={t('ledger.column.date')}

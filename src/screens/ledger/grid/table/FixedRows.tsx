@@ -1,27 +1,28 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLayout} from '../../../../components/layout/useLayout';
 import {MoneyText} from '../../../../components/MoneyText';
 import {Text} from '../../../../components/Text';
+import {useFormatters} from '../../../../context/FormatProvider';
 import {COLUMNS} from '../../../../domain/columns';
 import type {LedgerView} from '../../../../services/ledgerView';
 import {MIN_TOUCH_SIZE} from '../../../../theme/metrics';
 import {createStyles} from '../../../../theme/theme';
 import type {TableLayout} from '../gridLayout';
 import {MonthButton, type MonthButtonProps} from '../MonthButton';
-import {useCellStyle} from './cellStyles';
+import type {CellStyles} from './cellStyles';
 
 export function HeadingRow({
   layout,
+  cellStyles,
   monthButtonProps,
 }: {
   layout: TableLayout;
+  cellStyles: CellStyles;
   monthButtonProps: MonthButtonProps;
 }) {
-  const {t} = useTranslation();
+  const {t, columnLabels} = useFormatters();
   const styles = useStyles();
   const {isShort} = useLayout();
-  const getCellStyle = useCellStyle(layout);
   const textSize = layout.textSize === 'body' ? 'small' : 'caption';
 
   return (
@@ -39,17 +40,17 @@ export function HeadingRow({
                 : t('ledger.column.date')
             }
             textSize={textSize}
-            style={getCellStyle(column)}
+            style={cellStyles[column]}
           />
         ) : (
-          <View key={column} style={getCellStyle(column)}>
+          <View key={column} style={cellStyles[column]}>
             <Text
               size={textSize}
               weight="semibold"
               color="secondaryText"
               numberOfLines={2}
               style={[styles.heading, column === 'cleared' && styles.centered]}>
-              {t(`ledger.column.${column}`)}
+              {columnLabels[column]}
             </Text>
           </View>
         ),
@@ -60,15 +61,16 @@ export function HeadingRow({
 
 export function TotalsRow({
   layout,
+  cellStyles,
   view,
 }: {
   layout: TableLayout;
+  cellStyles: CellStyles;
   view: LedgerView;
 }) {
-  const {t} = useTranslation();
+  const {t} = useFormatters();
   const styles = useStyles();
   const {isShort} = useLayout();
-  const getCellStyle = useCellStyle(layout);
   const {matchTotals} = view.rowWindow;
   const isFiltered = matchTotals.entryCount < view.totals.entryCount;
   const moneyProps = {currency: view.ledger.currency, size: layout.textSize};
@@ -81,18 +83,18 @@ export function TotalsRow({
       <Text size={layout.textSize} weight="semibold" style={styles.totalsLabel}>
         {t(isFiltered ? 'ledger.filteredTotals' : 'ledger.totals')}
       </Text>
-      <View style={getCellStyle('payment')}>
+      <View style={cellStyles.payment}>
         <MoneyText {...moneyProps} amountMinor={matchTotals.paymentsMinor} />
       </View>
-      <View style={getCellStyle('deposit')}>
+      <View style={cellStyles.deposit}>
         <MoneyText
           {...moneyProps}
           amountMinor={matchTotals.depositsMinor}
           color="success"
         />
       </View>
-      <View style={getCellStyle('cleared')} />
-      <View style={getCellStyle('balance')}>
+      <View style={cellStyles.cleared} />
+      <View style={cellStyles.balance}>
         {!isFiltered && (
           <MoneyText {...moneyProps} amountMinor={view.currentBalanceMinor} />
         )}

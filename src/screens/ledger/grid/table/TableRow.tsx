@@ -1,13 +1,12 @@
 import {memo, type ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {MoneyText} from '../../../../components/MoneyText';
-import {Text} from '../../../../components/Text';
+import {useStableCallback} from '../../../../components/useStableCallback';
 import {useFormatters} from '../../../../context/FormatProvider';
 import {
   getAmountColumn,
   type EditableColumn,
 } from '../../../../domain/cellEdits';
-import type {Column} from '../../../../domain/columns';
 import type {Entry} from '../../../../domain/model';
 import type {ColorName} from '../../../../theme/colors';
 import {createStyles} from '../../../../theme/theme';
@@ -18,11 +17,13 @@ import {areRowPropsEqual, type RowProps} from '../gridProps';
 import {SwipeRow, type SwipeProps} from '../SwipeRow';
 import {useRowAccessibility} from '../useRowAccessibility';
 import {CellError, CellInput} from './CellInput';
-import {useCellStyle} from './cellStyles';
+import type {CellStyles} from './cellStyles';
+import {TableCell} from './TableCell';
 import type {CellEdit, CellEditor} from './useCellEditing';
 
 interface TableRowProps extends RowProps, SwipeProps {
   layout: TableLayout;
+  cellStyles: CellStyles;
   isAlternate: boolean;
   /** The open cell, when it is in this row. */
   cellEdit: CellEdit | undefined;
@@ -31,60 +32,42 @@ interface TableRowProps extends RowProps, SwipeProps {
 }
 
 export const TableRow = memo(function TableRow(props: TableRowProps) {
-  const {row, currency, commands, layout, cellEdit, cellEditor} = props;
+  const {row, currency, commands, layout, cellStyles, cellEdit, cellEditor} =
+    props;
+  const {textSize} = layout;
   const styles = useStyles();
-  const getCellStyle = useCellStyle(layout);
-  const {t, formatDate, formatShortDate, formatMoney} = useFormatters();
+  const {formatDate, formatShortDate, formatMoney} = useFormatters();
   const accessibilityProps = useRowAccessibility(props);
+  const openMenu = useStableCallback(() => commands.openMenu(row));
+  const editDate = useStableCallback(() => props.onEditDate(row));
+  const openCell = useStableCallback((column: EditableColumn) =>
+    cellEditor.openCell(row, column),
+  );
+  const toggleCleared = useStableCallback(() => commands.toggleCleared(row));
 
   const amountText = formatMoney(row.amountMinor, currency);
-  const paymentText = getAmountColumn(row.type) === 'payment' ? amountText : '';
-  const depositText = getAmountColumn(row.type) === 'deposit' ? amountText : '';
-  const dateText = layout.hasShortDates
-    ? formatShortDate(row.date)
-    : formatDate(row.date);
-
-  function renderText(text: string, color: ColorName, isTabular = true) {
-    return text === '' ? null : (
-      <Text
-        isTabular={isTabular}
-        size={layout.textSize}
-        color={color}
-        numberOfLines={1}
-        style={styles.text}>
-        {text}
-      </Text>
-    );
-  }
-
-  function getButtonProps(column: Column, text: string) {
-    return {
-      role: 'button',
-      'aria-label': [t(`ledger.column.${column}`), text]
-        .filter(Boolean)
-        .join(', '),
-      style: ({pressed}: {pressed: boolean}) => [
-        getCellStyle(column),
-        pressed && styles.pressed,
-      ],
-    } as const;
-  }
+  const isPayment = getAmountColumn(row.type) === 'payment';
 
   function renderEditableCell(
     column: EditableColumn,
     text: string,
-    content: ReactNode,
+    color: ColorName,
+    content?: ReactNode,
   ) {
     if (cellEdit?.column === column) {
       return <CellInput edit={cellEdit} editor={cellEditor} layout={layout} />;
     }
     return (
-      <Pressable
-        {...getButtonProps(column, text)}
-        onPress={() => cellEditor.openCell(row, column)}
-        onLongPress={() => commands.openMenu(row)}>
+      <TableCell
+        column={column}
+        text={text}
+        textSize={textSize}
+        color={color}
+        style={cellStyles[column]}
+        onPress={openCell}
+        onLongPress={openMenu}>
         {content}
-      </Pressable>
+      </TableCell>
     );
   }
 
@@ -101,57 +84,52 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
           props.isHighlighted && styles.highlighted,
           {height: layout.rowHeight},
         ]}>
-        <Pressable
-          {...getButtonProps('rowNumber', '')}
+        <TableCell
           {...accessibilityProps}
-          onPress={() => commands.openMenu(row)}>
-          {renderText(String(row.rowNumber), 'accent')}
-        </Pressable>
-        <Pressable
-          {...getButtonProps('date', dateText)}
-          onPress={() => props.onEditDate(row)}>
-          {renderText(dateText, 'text')}
-        </Pressable>
-        {renderEditableCell(
-          'reference',
-          row.reference,
-          renderText(row.reference, 'secondaryText'),
-        )}
+          column="rowNumber"
+          text={String(row.rowNumber)}
+          textSize={textSize}
+          color="accent"
+          style={cellStyles.rowNumber}
+          onPress={openMenu}
+        />
+        <TableCell
+          column="date"
+          text={
+            layout.hasShortDates
+              ? formatShortDate(row.date)
+              : formatDate(row.date)
+          }
+          textSize={textSize}
+          style={cellStyles.date}
+          onPress={editDate}
+        />
+        {renderEditableCell('reference', row.reference, 'secondaryText')}
         {renderEditableCell(
           'description',
           row.description,
+          'text',
           <EntryDescription
             entry={row}
-            size={layout.textSize}
+            size={textSize}
             numberOfLines={layout.descriptionLineCount}
             weight="medium"
           />,
         )}
-        {renderEditableCell(
-          'category',
-          row.category,
-          renderText(row.category, 'secondaryText', false),
-        )}
-        {renderEditableCell(
-          'payment',
-          paymentText,
-          renderText(paymentText, 'text'),
-        )}
-        {renderEditableCell(
-          'deposit',
-          depositText,
-          renderText(depositText, 'success'),
-        )}
+        {renderEditableCell('category', row.category, 'secondaryText')}
+        {renderEditableCell('payment', isPayment ? amountText : '', 'text')}
+        {renderEditableCell('deposit', isPayment ? '' : amountText, 'success')}
         <ClearedCheckbox
-          entry={row}
-          onToggle={commands.toggleCleared}
-          style={getCellStyle('cleared')}
+          description={row.description}
+          isCleared={row.cleared}
+          onToggle={toggleCleared}
+          style={cellStyles.cleared}
         />
-        <View style={getCellStyle('balance')}>
+        <View style={cellStyles.balance}>
           <MoneyText
             amountMinor={row.runningBalanceMinor}
             currency={currency}
-            size={layout.textSize}
+            size={textSize}
           />
         </View>
         {cellEdit?.errorMessage !== undefined && (
@@ -176,6 +154,4 @@ const useStyles = createStyles(colors => ({
   },
   alternate: {backgroundColor: colors.alternateRow},
   highlighted: {backgroundColor: colors.primaryContainer},
-  pressed: {backgroundColor: colors.pressed},
-  text: {flexShrink: 1},
 }));

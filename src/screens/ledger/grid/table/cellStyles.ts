@@ -1,38 +1,44 @@
-import type {StyleProp, ViewStyle} from 'react-native';
-import type {Column} from '../../../../domain/columns';
-import {createStyles} from '../../../../theme/theme';
+import {useMemo} from 'react';
+import {StyleSheet, type ViewStyle} from 'react-native';
+import {COLUMNS, type Column} from '../../../../domain/columns';
+import {useColors} from '../../../../theme/theme';
 import type {TableLayout} from '../gridLayout';
 
 const ALIGNMENTS = {
-  rowNumber: 'end',
-  date: 'start',
-  reference: 'start',
-  description: 'start',
-  category: 'start',
-  payment: 'end',
-  deposit: 'end',
+  rowNumber: 'flex-end',
+  date: 'flex-start',
+  reference: 'flex-start',
+  description: 'flex-start',
+  category: 'flex-start',
+  payment: 'flex-end',
+  deposit: 'flex-end',
   cleared: 'center',
-  balance: 'end',
+  balance: 'flex-end',
 } as const;
 
-/** Returns a function that gives a column's width, alignment and border, for headings, rows and totals alike. */
-export function useCellStyle({
+export type CellStyles = Record<Column, ViewStyle>;
+
+/** Returns each column's width, alignment and border. The headings, rows and totals share one result. */
+export function useCellStyles({
   columnWidths,
   cellPadding,
-}: TableLayout): (column: Column) => StyleProp<ViewStyle> {
-  const styles = useStyles();
-  return column => [
-    styles.cell,
-    styles[ALIGNMENTS[column]],
-    column !== 'rowNumber' && styles.bordered,
-    {width: columnWidths[column], paddingHorizontal: cellPadding},
-  ];
+}: TableLayout): CellStyles {
+  const {divider} = useColors();
+  return useMemo(() => {
+    const buildStyle = (column: Column): ViewStyle => ({
+      width: columnWidths[column],
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: ALIGNMENTS[column],
+      gap: 4,
+      paddingHorizontal: cellPadding,
+      borderLeftWidth: column === 'rowNumber' ? 0 : 1,
+      borderColor: divider,
+    });
+    return StyleSheet.create(
+      Object.fromEntries(
+        COLUMNS.map(column => [column, buildStyle(column)]),
+      ) as CellStyles,
+    );
+  }, [cellPadding, columnWidths, divider]);
 }
-
-const useStyles = createStyles(colors => ({
-  cell: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  bordered: {borderLeftWidth: 1, borderColor: colors.divider},
-  start: {justifyContent: 'flex-start'},
-  center: {justifyContent: 'center'},
-  end: {justifyContent: 'flex-end'},
-}));
