@@ -3,10 +3,15 @@ import {useDispatch, useSelector} from 'react-redux';
 import type {Settings} from '../domain/model';
 import {fileViewSlice} from './fileViewSlice';
 import {settingsSlice} from './settingsSlice';
+import {statementDraftsSlice} from './statementDraftsSlice';
 
 export function createAppStore() {
   return configureStore({
-    reducer: {settings: settingsSlice.reducer, fileView: fileViewSlice.reducer},
+    reducer: {
+      settings: settingsSlice.reducer,
+      fileView: fileViewSlice.reducer,
+      statementDrafts: statementDraftsSlice.reducer,
+    },
   });
 }
 

@@ -106,6 +106,31 @@ describe('ticking', () => {
   });
 });
 
+describe('opening Reconcile again', () => {
+  test('continues with the statement after Finish later', async () => {
+    await openReconcile();
+    await pressButton(/^Statement date/);
+    await pressButton('Friday, March 12, 2027');
+    await enterBalance('660');
+    await pressButton('Finish later');
+
+    await pressButton('Reconcile');
+
+    expect(getDifference()).toBe('−$40.00');
+    expect(listDescriptions()).toEqual(['Power']);
+  });
+
+  test('starts empty after a finished reconciliation', async () => {
+    await openReconcile();
+    await enterBalance('700');
+    await pressButton('Done');
+
+    await pressButton('Reconcile');
+
+    expect(getDifference()).toBe('—');
+  });
+});
+
 describe('the statement balance', () => {
   test('is not read as zero while it is empty', async () => {
     await openReconcile();

@@ -15,13 +15,10 @@ import {useEntryCommands} from '../ledger/actions/useEntryCommands';
 import {HiddenWhileTyping} from '../ledger/header/HiddenWhileTyping';
 import {ReconcileRows} from './ReconcileRows';
 import {ReconcileStatus} from './ReconcileStatus';
-import {
-  StatementFields,
-  StatementSheet,
-  useStatementForm,
-} from './StatementFields';
+import {StatementFields, StatementSheet} from './StatementFields';
 import {StatementButton, SummaryCard} from './SummaryCard';
 import {useReconciliation} from './useReconciliation';
+import {useStatementDraft, useStatementForm} from './useStatementForm';
 
 /** At the default text size, a lower window could not show the statement's fields and four rows. */
 const MIN_HEIGHT_FOR_INLINE_FIELDS = 780;
@@ -55,8 +52,10 @@ export function ReconcileView({
     useReconcileLayout();
   const gap = hasInlineFields ? SCREEN_PADDING : 8;
   const padding = useSafePadding(SCREEN_PADDING, gap, !hasBottomBar);
-  const {form, statement} = useStatementForm(currency);
+  const {form, statement} = useStatementForm(ledger);
   const {reconciliationState, filter} = useReconciliation(ledger.id, statement);
+  const isReconciled = reconciliationState.data?.differenceMinor === 0;
+  useStatementDraft(ledger.id, form.getValues, isReconciled);
   const {commands, savedRow, overlays} = useEntryCommands(
     ledger.id,
     filter,
@@ -70,16 +69,15 @@ export function ReconcileView({
       fields: {...fields, date: statement.date, cleared: true},
     });
 
-  const closeButton =
-    reconciliationState.data?.differenceMinor === 0 ? (
-      <Button icon="check" label={t('reconcile.done')} onPress={onClose} />
-    ) : (
-      <Button
-        variant="tonal"
-        label={t('reconcile.finishLater')}
-        onPress={onClose}
-      />
-    );
+  const closeButton = isReconciled ? (
+    <Button icon="check" label={t('reconcile.done')} onPress={onClose} />
+  ) : (
+    <Button
+      variant="tonal"
+      label={t('reconcile.finishLater')}
+      onPress={onClose}
+    />
+  );
 
   function renderPanel(reconciliation: Reconciliation) {
     return (

@@ -1,5 +1,4 @@
-import {useMemo} from 'react';
-import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -8,44 +7,11 @@ import {DateField} from '../../components/form/DateField';
 import {SwitchField} from '../../components/form/SwitchRow';
 import {Columns} from '../../components/layout/Columns';
 import {Sheet} from '../../components/overlay/Sheet';
-import {useServiceContext} from '../../context/ServiceProvider';
-import {useToday} from '../../context/TodayProvider';
-import {getEnteredBalance, parseAmount} from '../../domain/amountInput';
-import {getCurrency} from '../../domain/currencies';
-import type {IsoDate} from '../../domain/dates';
-import type {Statement} from '../../services/reconcile';
-
-interface StatementValues {
-  date: IsoDate;
-  balance: string;
-  isOverdrawn: boolean;
-}
+import type {StatementValues} from '../../store/statementDraftsSlice';
 
 interface StatementFieldsProps {
   form: UseFormReturn<StatementValues>;
   currency: string;
-}
-
-/** `statement` follows the fields as the user types. */
-export function useStatementForm(currency: string) {
-  const {locale} = useServiceContext();
-  const form = useForm<StatementValues>({
-    defaultValues: {date: useToday(), balance: '', isOverdrawn: false},
-    shouldFocusError: false,
-  });
-  const [date, balance, isOverdrawn] = useWatch({
-    control: form.control,
-    name: ['date', 'balance', 'isOverdrawn'],
-  });
-  const {isValid} = parseAmount(balance, getCurrency(currency), locale);
-  const balanceMinor = isValid
-    ? getEnteredBalance(balance, isOverdrawn, currency, locale)
-    : undefined;
-  const statement = useMemo<Statement>(
-    () => ({date, balanceMinor}),
-    [date, balanceMinor],
-  );
-  return {form, statement};
 }
 
 export function StatementFields({form, currency}: StatementFieldsProps) {
