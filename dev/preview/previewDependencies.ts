@@ -16,12 +16,9 @@ async function openDriver(sample: Sample | undefined) {
     return openPersistentDriver(sqlJs);
   }
   const initialBytes = sample.createDatabaseFile?.(sqlJs) ?? new Uint8Array();
-  return {
-    driver: createTimedDriver(
-      createSqlJsDriver(new sqlJs.Database(initialBytes)),
-    ),
-    initialBytes,
-  };
+  const database = new sqlJs.Database(initialBytes);
+  sample.configureConnection?.(database);
+  return {driver: createTimedDriver(createSqlJsDriver(database)), initialBytes};
 }
 
 /** Returns a running clock that starts at noon on `today`, or the real one. */

@@ -1,4 +1,4 @@
-import type {SqlJsStatic} from 'sql.js';
+import type {Database, SqlJsStatic} from 'sql.js';
 import type {ServiceContext} from '../../src/services/serviceContext';
 import {seedExtremeSample} from './extremeSample';
 import {seedLargeSample} from './largeSample';
@@ -6,6 +6,8 @@ import {seedStudioSample} from './studioSample';
 
 export interface Sample {
   createDatabaseFile?(sqlJs: SqlJsStatic): Uint8Array;
+  /** For pragmas that belong to the connection, not to the file. */
+  configureConnection?(database: Database): void;
   seedFiles?(context: ServiceContext): Promise<void>;
 }
 
@@ -14,6 +16,9 @@ const SAMPLES: Record<string, Sample> = {
   large: {seedFiles: seedLargeSample},
   extreme: {seedFiles: seedExtremeSample},
   corrupt: {createDatabaseFile: () => new Uint8Array(4096).fill(0xff)},
+  full: {
+    configureConnection: database => database.run('PRAGMA max_page_count = 1'),
+  },
   newer: {
     createDatabaseFile: sqlJs =>
       new sqlJs.Database().run('PRAGMA user_version = 999').export(),

@@ -89,7 +89,7 @@ export function recordPageProblems(page, baseURL) {
     message =>
       ['error', 'warning'].includes(message.type()) &&
       // React logs the error that the recovery scenes provoke.
-      !message.text().startsWith('UnusableDatabaseError') &&
+      !/^(UnusableDatabase|StorageFull)Error/.test(message.text()) &&
       problems.push(`console: ${message.text()}`),
   );
   page.on(

@@ -113,6 +113,7 @@ export const SETTINGS_SCENES = [
     'corrupt',
     waitForText('Share the data file'),
   ),
+  defineScene('recovery-full', 'full', waitForText('Try again')),
   defineScene(
     'recovery-newer',
     'newer',
