@@ -41,6 +41,15 @@ test('Escape closes the mail panel and leaves the sheet open', async ({
   await expect(page.getByRole('button', {name: 'E-mail'})).toBeEnabled();
 });
 
+test('a slowly released Escape also leaves the sheet open', async ({page}) => {
+  await pressButton(page, 'E-mail');
+  await page.getByRole('dialog', {name: 'New message'}).waitFor();
+
+  await page.keyboard.press('Escape', {delay: 500});
+
+  await expect(page.getByRole('button', {name: 'E-mail'})).toBeEnabled();
+});
+
 test('sharing a CSV downloads it', async ({page}) => {
   await chooseOption('CSV')(page);
   const pendingDownload = page.waitForEvent('download');

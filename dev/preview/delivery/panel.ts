@@ -41,10 +41,18 @@ export function showPanel({
     createElement('div', {className: 'content', tabIndex: 0}, content),
     createElement('form', {method: 'dialog'}, ...buttons),
   );
-  // Escape is also the preview's back button, which would close the app's sheet too.
+  // Escape is the preview's back button, on release. Closing on the press would leave the release to the app's sheet.
+  dialog.onkeydown = event => {
+    if (event.key === 'Escape') {
+      event.preventDefault();
+    }
+  };
   const backSubscription = BackHandler.addEventListener(
     'hardwareBackPress',
-    () => true,
+    () => {
+      dialog.close();
+      return true;
+    },
   );
   document.body.append(dialog);
   dialog.showModal();
