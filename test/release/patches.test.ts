@@ -69,6 +69,12 @@ describe('the installed @gorhom/bottom-sheet', () => {
     ).toContain('if (targetPosition === undefined)');
   });
 
+  test('animates its height with the configuration of its position', () => {
+    expect(
+      readText(`${SHEET_SOURCES}/components/bottomSheet/BottomSheet.tsx`),
+    ).toMatch(/<BottomSheetContent[^>]*animationConfigs=/);
+  });
+
   test('reads the screen height each time the keyboard shows', () => {
     expect(readText(`${SHEET_SOURCES}/hooks/useAnimatedKeyboard.ts`)).toMatch(
       /handleOnKeyboardShow = .*\n\s+const SCREEN_HEIGHT/,

@@ -23,7 +23,7 @@ import {createStyles} from '../../theme/theme';
 import {useBackButton} from '../useBackButton';
 
 const FADE_IN = FadeIn.duration(ANIMATION_DURATION_MS);
-const FADE_OUT = FadeOut.duration(ANIMATION_DURATION_MS);
+const FADE_OUT = FadeOut.duration(ANIMATION_DURATION_MS / 2);
 
 /** Content by overlay id, bottom first. */
 type Layers = ReadonlyMap<string, ReactNode>;
@@ -50,7 +50,7 @@ export function OverlayProvider({children}: PropsWithChildren) {
         </View>
         {Array.from(layers, ([id, content], index) => (
           <Fragment key={id}>
-            {/* Only the backdrop fades out, so that the result of a save is uncovered at once. */}
+            {/* Only the backdrop fades out, so that the result of a save is visible at once. */}
             <Animated.View
               entering={FADE_IN}
               exiting={FADE_OUT}
@@ -129,10 +129,11 @@ export function Overlay({
 
 const useStyles = createStyles(colors => ({
   content: {flex: 1},
+  // On Android, the background color also keeps gestures from the views below.
   backdrop: {
     position: 'absolute',
     inset: 0,
-    pointerEvents: 'none',
+
     backgroundColor: colors.backdrop,
   },
 }));

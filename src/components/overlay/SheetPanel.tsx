@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {View, type LayoutChangeEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ANIMATION_DURATION_MS, MAX_WIDTH, RADIUS} from '../../theme/metrics';
 import {createStyles} from '../../theme/theme';
@@ -13,6 +13,7 @@ import {useFocusedInputScroll} from '../layout/useFocusedInputScroll';
 import {useKeyboardOwner} from '../layout/useKeyboardOwner';
 import {useLayout} from '../layout/useLayout';
 import {Text} from '../Text';
+import {TouchBlocker} from './TouchBlocker';
 import {useSheetTransition} from './useSheetTransition';
 
 const ANIMATION_CONFIGS = {duration: ANIMATION_DURATION_MS};
@@ -55,9 +56,11 @@ export function SheetPanel({
   const isKeyboardUp = useKeyboardOwner() !== undefined;
   const {scrollRef, contentRef, handleViewportLayout} =
     useFocusedInputScroll<BottomSheetScrollViewMethods>();
-  const {animatedIndex, isOpening} = useSheetTransition(
-    () => canDragToClose && onRequestClose(),
-  );
+  const {isOpening, sheetProps} = useSheetTransition(() => {
+    if (canDragToClose) {
+      onRequestClose();
+    }
+  });
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight(60);
   const [contentHeight, handleContentLayout] = useMeasuredHeight(160);
   const [footerHeight, handleFooterLayout] = useMeasuredHeight(0);
@@ -70,7 +73,7 @@ export function SheetPanel({
   return (
     <>
       <BottomSheet
-        animatedIndex={animatedIndex}
+        {...sheetProps}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
@@ -87,7 +90,6 @@ export function SheetPanel({
         android_keyboardInputMode="adjustPan"
         handleComponent={null}
         backgroundComponent={null}
-        onClose={onRequestClose}
         containerStyle={{
           marginLeft: insets.left + sideMargin,
           marginRight: insets.right + sideMargin,
@@ -143,10 +145,8 @@ export function SheetPanel({
           {footer}
         </View>
       </BottomSheet>
-      {/* Absorbs touches, so that the second tap of a double tap reaches neither the backdrop nor a moving control. */}
-      {isOpening && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+      {/* Otherwise the second tap of a double tap would reach the backdrop or a moving control. */}
+      {isOpening && <TouchBlocker />}
     </>
   );
 }

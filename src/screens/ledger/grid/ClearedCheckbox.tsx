@@ -3,7 +3,6 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {useFormatters} from '../../../context/FormatProvider';
-
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 
 interface ClearedCheckboxProps {

@@ -28,7 +28,7 @@ const DRAW_DISTANCE = 200;
 /** Without a limit, each slide of the span leaves more unused rows mounted. */
 const RECYCLE_POOL_SIZE = 4;
 
-/** The rows are equal, so the first screenful needs one measure pass, not FlashList's default of one for every two rows. */
+/** All rows have one height, so the first viewport needs one measure pass, not FlashList's default of one for every two rows. */
 const OVERRIDE_PROPS = {initialDrawBatchSize: 40};
 
 /** A new object asks the list to bring that row into view. */
@@ -73,15 +73,16 @@ export function RowList({
     [span, rowCount],
   );
 
-  // FlashList's first frame has the rows from `initialScrollIndex` down, so the newest row would appear alone.
   const [listHeight, setListHeight] = useState(rowHeight);
   useLayoutEffect(() => {
     if (listRef.current) {
       setListHeight(listRef.current.getWindowSize().height);
     }
   }, [mount.key]);
-  const lastTopIndex = rowCount - Math.ceil(listHeight / rowHeight);
-  const initialIndex = Math.max(0, Math.min(mount.rowIndex, lastTopIndex));
+  // FlashList's first frame has only the rows from `initialScrollIndex` down, so that index leaves a viewport of
+  // rows below it. `viewOffset` then scrolls on to `mount.rowIndex`, or as far as the scroll view allows.
+  const maxTopIndex = rowCount - Math.ceil(listHeight / rowHeight);
+  const initialIndex = Math.max(0, Math.min(mount.rowIndex, maxTopIndex));
 
   function remountAt(rowIndex: number) {
     setSpan(createSpanAround(rowIndex, rowCount));

@@ -59,7 +59,7 @@ function UnmemoizedTableCell<Name extends Column>({
   );
 }
 
-/** Memoized, so that a recycled or edited row renders only the cells whose text differs. */
+/** Memoized, so that a recycled or edited row skips the cells whose props are equal. */
 export const TableCell = memo(
   UnmemoizedTableCell,
 ) as typeof UnmemoizedTableCell;
