@@ -1,14 +1,13 @@
 /** Lists the ways in which a table's columns may hold the amount, most likely first. */
 import type {Currency} from '../currencies';
 import {isNonzeroAmount} from './amountCells';
+import {findBestAmountColumn} from './amountRanking';
 import {areMarkersAmbiguous} from './cellWords';
-import {findMaximum} from './collections';
 import {
   excludeByHeading,
   filterByHeading,
   type ColumnProfile,
 } from './columnProfiles';
-import {isHeadingOf} from './headerWords';
 import type {ColumnMapping} from './importModel';
 import {listMarkerCandidates} from './markerColumn';
 
@@ -56,7 +55,10 @@ function listSingleColumnLayouts(
   }));
 }
 
-function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
+function listNamedLayouts(
+  profiles: ColumnProfile[],
+  currency: Currency,
+): AmountLayout[] {
   const candidates = excludeByHeading(
     profiles.filter(({content}) => content === 'number' || content === 'empty'),
     'balance',
@@ -65,17 +67,7 @@ function listNamedLayouts(profiles: ColumnProfile[]): AmountLayout[] {
     'date',
   );
   const findBestColumn = (columns: ColumnProfile[]) =>
-    findMaximum(
-      columns,
-      ({content}) => Number(content === 'number'),
-      ({heading}) =>
-        Number(
-          !isHeadingOf('foreignAmount', heading) &&
-            !isHeadingOf('fee', heading),
-        ),
-      ({heading}) => Number(isHeadingOf('netAmount', heading)),
-      ({nonzeroRatio}) => nonzeroRatio,
-    );
+    findBestAmountColumn(columns, profiles, currency);
   const debits = filterByHeading(candidates, 'debit');
   const credits = filterByHeading(candidates, 'credit');
   const debit = findBestColumn(excludeByHeading(debits, 'credit'));
@@ -162,13 +154,7 @@ export function listAmountLayouts(
   profiles: ColumnProfile[],
   currency: Currency,
 ): AmountLayout[] {
-  // Of two columns with the same meaning, the one that names the ledger's currency comes first.
-  const namedLayouts = listNamedLayouts([
-    ...new Set([
-      ...profiles.filter(({heading}) => heading.includes(currency.code)),
-      ...profiles,
-    ]),
-  ]);
+  const namedLayouts = listNamedLayouts(profiles, currency);
   return namedLayouts.length > 0
     ? namedLayouts
     : listUnnamedLayouts(profiles, currency);

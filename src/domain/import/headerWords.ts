@@ -16,7 +16,7 @@ const HEADING_PATTERNS = {
     uznani*, wpływy, alacak, приход, зачисление, кредит, *入金*, *入出金*, *預入*, *預り*, *預かり*, *預け*, *收入*, *存入*, *입금*`,
   amount: `amount*, amt, value, sum, total, gross, *betrag*, umsatz, brutto, montant*, importe, importo, monto, valor, *bedrag*, *belopp*,
     *beløb*, *beløp*, määrä, summa, kwota, částka, objem, összeg, suma, tutar*, jumlah, сумма, ποσό, *金額*, *金额*, *금액*`,
-  netAmount: `net, netto, neto, líquido, billing, billed`,
+  netAmount: `net, netto, neto, líquido, billing, billed, account amount, in account currency`,
   grossAmount: `gross, brutto, brut, bruto, lordo`,
   foreignAmount: `foreign, original*, orig, local, exchange, rate, fremd*, ursprüng*, *kurs, origine, cambio, *現地*`,
   fee: `fee, fees, gebühr*, frais, comisión, commission*, tarifa, kosten, opłata`,
@@ -42,8 +42,8 @@ const HEADING_PATTERNS = {
 
 export type HeadingKind = keyof typeof HEADING_PATTERNS;
 
-/** "Amount in USD" is not the credit heading "Amount in". */
-const AMOUNT_IN_CURRENCY = /amount \(?in [a-z]{3}\b/i;
+/** "Amount in USD" is not the credit heading "Amount in", nor "Posted amount" the date heading "Posted". */
+const PLAIN_AMOUNT_HEADING = /amount \(?in [a-z]{3}\b|posted amount/i;
 
 const compiledPatterns = new Map(
   Object.entries(HEADING_PATTERNS).map(([kind, termList]) => [
@@ -56,7 +56,7 @@ export function isHeadingOf(kind: HeadingKind, heading: string): boolean {
   const words = normalizeWords(
     heading
       .replace(/([a-z])([A-Z])/g, '$1 $2')
-      .replace(AMOUNT_IN_CURRENCY, 'amount'),
+      .replace(PLAIN_AMOUNT_HEADING, 'amount'),
   );
   // "In" is a credit heading only on its own.
   return (

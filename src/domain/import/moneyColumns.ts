@@ -83,7 +83,8 @@ function listVariations(
     profiles.find(({index}) => index === columnIndex);
   const markers = findProfile(columns.marker)?.distinctCells ?? [];
   const variations = [layout];
-  for (const {index} of filterByHeading(profiles, 'fee')) {
+  const numberColumns = profiles.filter(({content}) => content === 'number');
+  for (const {index} of filterByHeading(numberColumns, 'fee')) {
     variations.push({...layout, columns: {...columns, fee: index}});
   }
   if (isUnknownMarkerPair(markers)) {
