@@ -53,3 +53,39 @@ test('a "Fee currency" column is not read as a fee', async () => {
 
   expect(listAmounts(preview)).toEqual([50_000, -2000, -450]);
 });
+
+describe('a "Payments" column', () => {
+  test.each([
+    'Purchases,Payments',
+    'Charges,Payments',
+    'Charges/Debits,Payments/Credits',
+  ])('is money in under %s', async headings => {
+    const preview = await previewLines(
+      `Date,Description,${headings}`,
+      '2025-03-03,Books,30.00,',
+      '2025-03-04,Thank you,,500.00',
+      '2025-03-05,Thank you,,20.00',
+    );
+
+    expect(listAmounts(preview)).toEqual([-3000, 50_000, 2000]);
+  });
+
+  test('needs confirmation beside an empty "Charges" column', async () => {
+    const {question} = await previewLines(
+      'Date,Description,Charges,Payments',
+      '2025-03-04,Thank you,,500.00',
+    );
+
+    expect(question).toEqual({kind: 'columns'});
+  });
+
+  test('is money out beside "Receipts" and "Charges"', async () => {
+    const preview = await previewLines(
+      'Date,Description,Payments,Receipts,Charges',
+      '2025-03-03,Books,30.00,,',
+      '2025-03-04,Pay,,500.00,',
+    );
+
+    expect(listAmounts(preview)).toEqual([-3000, 50_000]);
+  });
+});

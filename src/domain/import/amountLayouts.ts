@@ -8,6 +8,7 @@ import {
   filterByHeading,
   type ColumnProfile,
 } from './columnProfiles';
+import {isHeadingOf} from './headerWords';
 import type {ColumnMapping} from './importModel';
 import {listMarkerCandidates} from './markerColumn';
 
@@ -55,6 +56,34 @@ function listSingleColumnLayouts(
   }));
 }
 
+/** Beside "Purchases" or "Charges", "Payments" are made to a card, and so are money in. */
+function findCardLayout(candidates: ColumnProfile[]): AmountLayout | undefined {
+  const [charges] = filterByHeading(
+    excludeByHeading(candidates, 'cardPayments'),
+    'cardCharges',
+  );
+  const [payments] = filterByHeading(candidates, 'cardPayments');
+  if (!charges || !payments) {
+    return undefined;
+  }
+  const otherColumns = candidates.filter(
+    column => column !== charges && column !== payments,
+  );
+  // With a third column for money in, the charges are the bank's fees.
+  const hasOtherAmounts = otherColumns.some(
+    column =>
+      isHeadingOf('credit', column.heading) ||
+      isHeadingOf('amount', column.heading) ||
+      areComplementary(payments, column),
+  );
+  return hasOtherAmounts
+    ? undefined
+    : {
+        columns: {debit: charges.index, credit: payments.index},
+        isCertain: charges.nonzeroRatio > 0,
+      };
+}
+
 function listNamedLayouts(
   profiles: ColumnProfile[],
   currency: Currency,
@@ -66,6 +95,10 @@ function listNamedLayouts(
     'reference',
     'date',
   );
+  const cardLayout = findCardLayout(candidates);
+  if (cardLayout) {
+    return [cardLayout];
+  }
   const findBestColumn = (columns: ColumnProfile[]) =>
     findBestAmountColumn(columns, profiles, currency);
   const debits = filterByHeading(candidates, 'debit');
