@@ -79,6 +79,21 @@ describe('marker column', () => {
     expect(listAmounts(preview)).toEqual([1000, 2000, 500]);
   });
 
+  test('unsigned rows of unknown types are errors, not deposits', async () => {
+    const preview = await previewAmounts(
+      '50.00,Deposit',
+      '10.00,Bill Pay',
+      '20.00,Transfer',
+      '4.50,Card',
+      '40.00,Withdrawal',
+    );
+
+    expect(listAmounts(preview)).toEqual([5000, -4000]);
+    expect(preview.errors.map(error => error.code)).toEqual(
+      Array(3).fill('unknownMarker'),
+    );
+  });
+
   test('the last word of a transaction type gives its sign', async () => {
     const preview = await previewAmounts(
       '50.00,Direct Deposit',

@@ -19,9 +19,17 @@ function holdsKnownMarkers({
   filledCells,
   distinctCells,
 }: ColumnProfile): boolean {
-  const isKnown = isHeadingOf('transactionType', heading)
+  const isTypeColumn = isHeadingOf('transactionType', heading);
+  const isKnown = isTypeColumn
     ? (cell: string) => findMarkerSign(cell) !== undefined
     : isMarkerWord;
+  // "Deposit" beside "Withdrawal" shows that the amounts are unsigned, however many other types there are.
+  const signs = distinctCells
+    .filter(cell => isMarkerWord(cell) && !isAccountDependent(cell))
+    .map(findMarkerSign);
+  if (isTypeColumn && signs.includes(1) && signs.includes(-1)) {
+    return true;
+  }
   // Of a pair such as W and D, one known letter says nothing about its meaning.
   return distinctCells.length <= 2
     ? distinctCells.length > 0 && distinctCells.every(isKnown)
