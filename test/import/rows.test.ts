@@ -85,6 +85,32 @@ describe('records', () => {
     },
   );
 
+  test('dated totals of each side are not entries', async () => {
+    const preview = await previewCsv(
+      buildBankCsv(
+        '2025-03-03,Pay,500.00',
+        '2025-03-04,Tea,-4.70',
+        '2025-03-05,Fare,-2.90',
+        '2025-03-31,Total debits,-7.60',
+        '2025-03-31,Total credits,500.00',
+      ),
+    );
+
+    expect(listAmounts(preview)).toEqual([50_000, -470, -290]);
+  });
+
+  test('the payee "TOTAL" is kept when it equals the payments before it', async () => {
+    const preview = await previewCsv(
+      buildBankCsv(
+        '2025-03-03,Pay,500.00',
+        '2025-03-04,TOTAL,-60.00',
+        '2025-03-05,TOTAL,-60.00',
+      ),
+    );
+
+    expect(listAmounts(preview)).toEqual([50_000, -6000, -6000]);
+  });
+
   test('title and footer lines are listed as ignored', async () => {
     const {ignoredRecords} = await previewCsv(
       `My account\n${buildBankCsv('2025-03-04,Fare,-2.90', 'Total,,-2.90')}`,

@@ -80,7 +80,8 @@ const STATUS_WORDS = {
     ['0', '-', '✗', '☐'],
   ),
   failed: createWordSet(
-    `declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided, abgelehnt, refusé, annulé, rechazado, rifiutato, recusado`,
+    `declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided, abgelehnt, storniert, fehlgeschlagen,
+    refusé, annulé, rechazado, rifiutato, annullato, recusado, geweigerd, odrzucona, отклонено`,
   ),
 };
 
@@ -91,14 +92,14 @@ export function findStatus(cell: string) {
   );
 }
 
-const BALANCE_TERMS = `balance, bal, saldo, solde, kontostand, bestand, brought forward, carried forward, b/f, c/f, остаток, 残高, 繰越, 余额`;
+const BALANCE_TERMS = `balance, bal, saldo, solde, kontostand, bestand, atlikums, likutis, brought forward, carried forward, b/f, c/f, остаток, 残高, 繰越, 余额`;
 const TOTAL_TERMS = `total, totals, totale, totales, totaux, totaal, totalt, subtotal, sum, summe, summa, suma, gesamt, razem, yhteensä,
-  toplam, итого, 合計, 合计, 합계`;
+  toplam, turnover, käive, apgrozījums, apyvarta, итого, 合計, 合计, 합계`;
 const QUALIFIER_TERMS = `opening, closing, beginning, starting, ending, previous, initial, final, daily, current, available, ledger, statement,
   account, forward, brought, carried, b/f, c/f, grand, net, debits, credits, deposits, withdrawals, payments, amount, as, of, on, at, for, the, period,
   anfangs, end, schluss, eröffnungs, alter, neuer, am, vom, per, ancien, nouveau, précédent, créditeur, débiteur, au, anterior, inicial,
   actual, atual, do, dia, al, em, iniziale, finale, contabile, begin, eind, ingående, utgående, inngående, początkowe, końcowe,
-  входящий, исходящий, 前月, 期初, 期末`;
+  alg, lõpp, sākuma, beigu, pradžiai, pabaigai, входящий, исходящий, 前月, 期初, 期末`;
 
 /** Matches a noun among qualifiers, in text without spaces, so that compounds and "S A L D O" match too. */
 function compileLabel(nounList: string): RegExp {

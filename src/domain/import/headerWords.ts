@@ -6,7 +6,7 @@ const HEADING_PATTERNS = {
     ngày, дата, ημερομηνία, תאריך, *تاريخ, *日, *日付*, *日期*, *时间*, *일자*, *일시*, timestamp`,
   transactionDate: `trans*, tran, txn, purchase, opera*, started, umsatz*, beleg*, *取引*, *利用*, *交易*`,
   valueDate: `value, valeur, valor, valut*, wert*, rente*, arvo*, waluty, effective, due, statement, settle*`,
-  balance: `balance, bal, running, *saldo*, solde, *kontostand*, zůstatek, egyenleg, sold, bakiye, остаток, баланс, υπόλοιπο, số dư,
+  balance: `balance, bal, running, *saldo*, solde, *kontostand*, guthaben, zůstatek, egyenleg, sold, bakiye, остаток, баланс, υπόλοιπο, số dư,
     יתרה, *رصيد, *残高*, *余额*, *餘額*, *잔액*`,
   debit: `debit*, debet*, dr, withdraw*, payment, payments, out, outflow, spent, purchases, charge, charges, expense*, soll, belastung*,
     lastschrift, *ausgang, ausgabe*, cargo, cargos, debe, retiro*, addebit*, uscite, dare, saída*, af, uttag, ut, hævet,
@@ -38,7 +38,7 @@ const HEADING_PATTERNS = {
   checkNumber: `check, cheque, chq, chk, scheck*, assegno`,
   reference: `ref, refer*, serial, documento, beleg*`,
   category: `categor*, kategor*, категория`,
-  status: `cleared, reconciled, status, state, statut, état, estado, stato`,
+  status: `cleared, reconciled, status, state, statut, état, estado, stato, статус`,
   currency: `currency, ccy, währung, waehrung, devise, moneda, divisa, moeda, munt*, valuta, waluta, валюта`,
 };
 

@@ -20,10 +20,13 @@ import {
 } from './importModel';
 import {readSignedAmount} from './rowAmount';
 import {readRow, type RowFormat} from './rowReader';
-import {countLetters} from './words';
+import {countLetters, normalizeWords} from './words';
 
 /** A whole row in one cell, as when its delimiter differs from the file's. */
 const UNSPLIT_ROW = /^\d+[-/.]\w+[-/.]\d+"?[,;\t|].*\d/;
+
+/** A total for each side, a net total and a closing balance. */
+const MAX_DATED_FOOTER_COUNT = 4;
 
 interface ClassifiedRecords {
   /** In file order. */
@@ -62,7 +65,9 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
     format,
   );
   const result: ClassifiedRecords = {rows: [], errors: [], ignoredRecords: []};
-  let netMinor = 0;
+  let depositsMinor = 0;
+  /** Negative. */
+  let paymentsMinor = 0;
   /** The header of a later table, such as a list of daily balances. */
   let laterHeader: Cells | undefined;
 
@@ -88,8 +93,21 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
   function holdsTotals(cells: Cells): boolean {
     const amount = readSignedAmount(cells, format);
     return typeof amount === 'number'
-      ? result.rows.length > 1 && amount === netMinor
+      ? result.rows.length > 1 && amount === depositsMinor + paymentsMinor
       : amount.code === 'twoAmounts';
+  }
+
+  /** True for a line such as "Total debits" that holds the sum of one side. "Total" alone may be a payee. */
+  function isSideTotal(row: ImportRow | CellError, index: number): boolean {
+    return (
+      index > lastIndex - MAX_DATED_FOOTER_COUNT &&
+      'fields' in row &&
+      (row.signedAmountMinor === depositsMinor ||
+        row.signedAmountMinor === paymentsMinor) &&
+      normalizeWords(row.sourceText) !== 'total' &&
+      isTotalLabel(row.sourceText) &&
+      !changesBalance(row, index)
+    );
   }
 
   /** In an unknown language, any description may be the words for an opening balance. */
@@ -154,6 +172,7 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
     return (
       !isOwnFormat &&
       ((isBalanceLabel(description) && !changesBalance(row, index)) ||
+        isSideTotal(row, index) ||
         (index === lastIndex &&
           isTotalLabel(description) &&
           holdsTotals(cells)))
@@ -206,7 +225,8 @@ export function createRecordClassifier(table: CsvTable, format: RowFormat) {
       result.errors.push({...row, lineNumber});
     } else {
       result.rows.push(row);
-      netMinor += row.signedAmountMinor;
+      depositsMinor += Math.max(row.signedAmountMinor, 0);
+      paymentsMinor += Math.min(row.signedAmountMinor, 0);
     }
   }
 

@@ -1,5 +1,27 @@
 export const NORTHERN_AND_EASTERN_EUROPEAN_FILES = [
   {
+    title: 'dated balance and turnover rows with markers',
+    currency: 'EUR',
+    text: `Datums;Informācija;Summa;D/K
+01.03.2025;Sākuma atlikums;1000,00;K
+02.03.2025;Alga;500,00;K
+15.03.2025;Elektrība;125,00;D
+31.03.2025;Apgrozījums;125,00;D
+31.03.2025;Apgrozījums;500,00;K
+31.03.2025;Beigu atlikums;1375,00;K`,
+    rows: ['2025-03-02 50000 Alga', '2025-03-15 -12500 Elektrība'],
+  },
+  {
+    title: 'a failed row and a foreign purchase under Cyrillic headings',
+    currency: 'RUB',
+    text: `Дата операции;Статус;Сумма операции;Валюта операции;Сумма платежа;Валюта платежа;Описание
+20.03.2025 10:00:00;OK;-10,00;USD;-900,00;RUB;Quillon
+16.03.2025 10:00:00;FAILED;-500,00;RUB;-500,00;RUB;Кафе
+02.03.2025 10:00:00;OK;5000,00;RUB;5000,00;RUB;Зарплата`,
+    rows: ['2025-03-02 500000 Зарплата', '2025-03-20 -90000 Quillon'],
+    errorLineNumbers: [3],
+  },
+  {
     title: 'a Swedish file with row and clearing numbers',
     currency: 'SEK',
     text: `* Transaktioner Period 2025-03-01 – 2025-03-31
