@@ -191,3 +191,13 @@ test('a row named "Final balance" is an entry when it moves the balance', async 
 
   expect(listAmounts(preview)).toEqual([20_000, 80_000]);
 });
+
+test('a floating-point error is rounded off', async () => {
+  const preview = await previewLines(
+    'Date,Description,Amount',
+    '2025-03-03,Power,-125.30000000000001',
+    '2025-03-04,Tea,-4.6999999999999993',
+  );
+
+  expect(listAmounts(preview)).toEqual([-12_530, -470]);
+});

@@ -206,6 +206,26 @@ describe('balance column', () => {
     });
   });
 
+  test('may use another decimal mark than the amounts', async () => {
+    const preview = await previewLines([
+      '2025-03-03,Tea,-4,96.00',
+      '2025-03-04,Fare,"-2,90",93.10',
+    ]);
+
+    expect(listAmounts(preview)).toEqual([-400, -290]);
+    expect(preview.balances).toMatchObject({
+      openingBalanceMinor: 10_000,
+      comparedCount: 1,
+      mismatches: [],
+    });
+  });
+
+  test('is negative where it is marked OD', async () => {
+    const {balances} = await previewLines(['2025-03-03,Rent,-125.00,25.00 OD']);
+
+    expect(balances.openingBalanceMinor).toBe(10_000);
+  });
+
   test('is money owed once the signs are flipped', async () => {
     const {balances} = await previewLines(
       ['2025-03-03,Tea,4.00,104.00', '2025-03-04,Fare,3.00,107.00'],

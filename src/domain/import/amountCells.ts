@@ -12,10 +12,12 @@ const MINUS_SIGNS = /[−‐‒–—▲△]/g;
 const DIRECTION_CONTROLS = /[\u200b\u200e\u200f\u202a-\u202e]/g;
 /** As in "120,-" and "120.–", which are whole amounts and not negative. */
 const ZERO_FRACTION_DASH = /(\d)[.,]-{1,2}(?!\d)/;
+/** The digits after the minor units in 125.30000000000001 and 4.6999999999999993. */
+const FLOATING_POINT_ERROR = /^(?:0{7}|9{7})/;
 const CURRENCY_CODE = /[A-Z]{3}/;
 const CURRENCY_SYMBOLS =
   /(?:\b[A-Z]{1,2})?\$|[¢£¥฿\u20a0-\u20c0円元원\\]|\bR(?= ?-?\d)|S\/\.?|\b(?:[Kk]r|Rs|Rp|RM|S?Fr|Ft|TL|lei)(?![a-z])\.?|zł|Kč|(?:руб|грн|лв)\.?/g;
-const DEBIT_AFFIX = /^(?:-|\(-?\)|-?(?:dr|db|d|s|af|debit)\.?|\(dr\))$/i;
+const DEBIT_AFFIX = /^(?:-|\(-?\)|-?(?:dr|db|d|od|s|af|debit)\.?|\(dr\))$/i;
 const CREDIT_AFFIX = /^(?:\+|\+?(?:cr|c|h|bij|credit)\.?|\(cr\))$/i;
 
 /** Ungrouped digits, or Western or Indian groups; then an optional fraction. */
@@ -111,25 +113,37 @@ export function parseAmountCell(
     return {code: 'invalidAmount', value: cell};
   }
   const [, integerText = '', fractionDigits = ''] = match;
-  if (isNonzeroAmount(fractionDigits.slice(currency.minorDigits))) {
+  const excessDigits = fractionDigits.slice(currency.minorDigits);
+  if (
+    isNonzeroAmount(excessDigits) &&
+    !FLOATING_POINT_ERROR.test(excessDigits)
+  ) {
     return {code: 'tooManyDecimals', value: cell};
   }
-  const magnitudeMinor = toMinorUnits(
-    integerText.replace(/\D/g, ''),
-    fractionDigits.slice(0, currency.minorDigits),
-    currency,
-  );
+  const magnitudeMinor =
+    toMinorUnits(
+      integerText.replace(/\D/g, ''),
+      fractionDigits.slice(0, currency.minorDigits),
+      currency,
+    ) + Number(excessDigits.startsWith('9'));
   return Number.isSafeInteger(magnitudeMinor)
     ? {magnitudeMinor, sign: parts.sign}
     : {code: 'amountTooLarge', value: cell};
 }
 
-/** A balance is only a cross-check, so an unreadable one counts as absent. */
+/** A balance may use the other decimal mark. It is only a cross-check, so an unreadable one counts as absent. */
 export function parseBalanceCell(
   cell: string,
   format: NumberFormat,
 ): number | undefined {
-  const amount = parseAmountCell(cell, format);
+  if (cell === '') {
+    return undefined;
+  }
+  let amount = parseAmountCell(cell, format);
+  if ('code' in amount && amount.code === 'invalidAmount') {
+    const decimalMark = format.decimalMark === '.' ? ',' : '.';
+    amount = parseAmountCell(cell, {decimalMark, currency: format.currency});
+  }
   return 'code' in amount
     ? undefined
     : amount.magnitudeMinor * (amount.sign ?? 1);

@@ -10,7 +10,9 @@ import {findMarkerSign, isUnknownMarkerPair} from './cellWords';
 import {splitDate, type DateParts} from './dateCells';
 import {listPossibleDateOrders} from './dateOrder';
 import {
+  combineMarkCounts,
   countDecimalMark,
+  createMarkCounts,
   detectDecimalMark,
   type DecimalMarkCounts,
 } from './decimalMark';
@@ -55,7 +57,7 @@ interface FormatEvidence {
   openDates: Map<string, DateParts & {cell: string}>;
   /** The order of the other dates, such as 2025-03-04. */
   statedDateOrder?: DateOrder;
-  decimalMarks: DecimalMarkCounts;
+  decimalMarks: Record<'amount' | 'balance', DecimalMarkCounts>;
   signs: Record<
     (typeof NUMBER_ROLES)[number],
     ReturnType<typeof createSignCounts>
@@ -67,7 +69,7 @@ interface FormatEvidence {
 export function createEvidence(): FormatEvidence {
   return {
     openDates: new Map(),
-    decimalMarks: {dotCount: 0, commaCount: 0, integerCount: 0},
+    decimalMarks: {amount: createMarkCounts(), balance: createMarkCounts()},
     signs: {
       amount: createSignCounts(),
       debit: createSignCounts(),
@@ -117,7 +119,10 @@ export function collectEvidence(
   for (const role of NUMBER_ROLES) {
     const amount = splitAmount(getCell(cells, columns[role]));
     if (amount) {
-      countDecimalMark(evidence.decimalMarks, amount.numberText);
+      countDecimalMark(
+        evidence.decimalMarks[role === 'balance' ? role : 'amount'],
+        amount.numberText,
+      );
     }
     if (amount && isNonzeroAmount(amount.numberText)) {
       const statedSign = amount.sign === 1 ? 'plus' : 'minus';
@@ -164,13 +169,16 @@ export function resolveCellFormat(
     questions.push({kind: 'dateOrder', example: example?.cell ?? '', orders});
   }
 
+  const markCounts = combineMarkCounts(
+    evidence.decimalMarks.amount,
+    evidence.decimalMarks.balance,
+  );
   const decimalMark =
-    request.decimalMark ??
-    detectDecimalMark(evidence.decimalMarks, currency, isOwnFormat);
+    request.decimalMark ?? detectDecimalMark(markCounts, currency, isOwnFormat);
   if (!decimalMark) {
     questions.push({
       kind: 'decimalMark',
-      example: evidence.decimalMarks.ambiguousText ?? '',
+      example: markCounts.ambiguousText ?? '',
     });
   }
 

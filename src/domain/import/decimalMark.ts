@@ -13,6 +13,10 @@ export interface DecimalMarkCounts {
   ambiguousText?: string;
 }
 
+export function createMarkCounts(): DecimalMarkCounts {
+  return {dotCount: 0, commaCount: 0, integerCount: 0};
+}
+
 export function countDecimalMark(
   counts: DecimalMarkCounts,
   numberText: string,
@@ -27,6 +31,21 @@ export function countDecimalMark(
   } else if (isNonzeroAmount(numberText)) {
     counts.integerCount += 1;
   }
+}
+
+/** The balances count only when the amounts show no mark, because a file may write the two differently. */
+export function combineMarkCounts(
+  amounts: DecimalMarkCounts,
+  balances: DecimalMarkCounts,
+): DecimalMarkCounts {
+  if (amounts.dotCount !== amounts.commaCount) {
+    return amounts;
+  }
+  return {
+    ...balances,
+    integerCount: amounts.integerCount + balances.integerCount,
+    ambiguousText: amounts.ambiguousText ?? balances.ambiguousText,
+  };
 }
 
 /** Returns undefined when the amounts can be read both ways. */
