@@ -56,6 +56,21 @@ describe('records', () => {
     ]);
   });
 
+  test('lines that a spreadsheet saved as single cells are split', async () => {
+    const {rows} = await previewCsv(
+      [
+        '"Date,""Description"",""Amount"""',
+        '"2025-03-03,""Tea, green"",""-4,70"""',
+        '2025-03-04,Fare,-3',
+      ].join('\r\n'),
+    );
+
+    expect(describeRows(rows)).toEqual([
+      '2025-03-03 -470 Tea, green',
+      '2025-03-04 -300 Fare',
+    ]);
+  });
+
   test('a row with another delimiter is an error', async () => {
     const {errors} = await previewCsv(
       buildBankCsv('2025-03-03,Tea,-4.70', '2025-03-04;Fare;-2.90'),
@@ -245,4 +260,25 @@ test('a status phrase that names a failure is a row error', async () => {
   );
 
   expect(errors).toMatchObject([{lineNumber: 3, code: 'notCompleted'}]);
+});
+
+describe('dates', () => {
+  test('the first of two dates joined by "as of" is read', async () => {
+    const {rows} = await previewCsv(
+      buildBankCsv('03/17/2025 as of 03/15/2025,Interest,0.12'),
+    );
+
+    expect(describeRows(rows)).toEqual(['2025-03-17 12 Interest']);
+  });
+
+  test.each(['15/03/2568', '1403/12/25'])(
+    '%s, of another calendar, is an error',
+    async date => {
+      const {errors} = await previewCsv(buildBankCsv(`${date},Fare,-2.90`));
+
+      expect(errors).toEqual([
+        {lineNumber: 2, code: 'invalidDate', value: date},
+      ]);
+    },
+  );
 });

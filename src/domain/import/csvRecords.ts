@@ -25,6 +25,20 @@ function splitMalformedLine(line: string, delimiter: string): string[] {
     .map(cell => cell.trim().replace(/^"([^"]*)"?$/, '$1'));
 }
 
+/** A spreadsheet that expects another delimiter keeps each line in one cell, and quotes it if it holds quotes. */
+function unwrapLine(cells: string[], dialect: CsvDialect): string[] {
+  const [line = ''] = cells;
+  const isWrapped =
+    cells.length === 1 &&
+    (line.includes(`${dialect.delimiter}"`) ||
+      line.includes(`"${dialect.delimiter}`));
+  if (!isWrapped) {
+    return cells;
+  }
+  const {data, errors} = Papa.parse<string[]>(line, dialect);
+  return data.length === 1 && errors.length === 0 ? data.flat() : cells;
+}
+
 /**
  * Parses the complete records within CHUNK_LENGTH of `start`, and always advances
  * by at least one line. Throws `CsvRefusalError` for a line longer than that.
@@ -61,7 +75,7 @@ export function parseRecordChunk(
       if (isIncomplete || hasUnclosedQuote) {
         parser.abort();
       } else {
-        addRecord(data, source);
+        addRecord(unwrapLine(data, dialect), source);
       }
     },
   });

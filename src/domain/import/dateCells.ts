@@ -11,6 +11,8 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 const TIME =
   /(?:T|[\s,:-]+|^)(?:\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?|\d\dh\d\d)(?: ?[ap]\.?m\.?)?(?: ?[a-z]{1,4}(?=$|[+-]| \d{4}$))?(?: ?[+-]\d\d?(?::?\d\d)?)?/i;
 const WEEKDAY = /^[^\d\s]{2,10}\s(?=\d+[-/.]\d+[-/.]\d)|\s?\(\D{1,10}\)$/;
+/** The value date in "03/17/2025 as of 03/15/2025". */
+const SECOND_DATE = / as of .*/i;
 const THREE_NUMBERS =
   /^(\d{4}|\d\d?)([-/. ]|[年년]) ?(\d\d?)(?:\2|['月월]) ?(\d{4}|\d\d?)[.日일]?$/;
 const COMPACT_YEAR_FIRST = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:T?\d{6})?$/;
@@ -70,6 +72,7 @@ export function splitDate(cell: string): DateParts | undefined {
     return plainParts;
   }
   const text = unwrapNumberText(cell.normalize('NFKC'))
+    .replace(SECOND_DATE, '')
     .replace(TIME, '')
     .replace(WEEKDAY, '')
     .trim();

@@ -17,6 +17,9 @@ import {readRowText} from './rowText';
 /** An amount cell and the cell after it, joined with a comma, as in "-1,450.00" and "4,70". */
 const SPLIT_AMOUNT = /^\D*\d+,\d{2,3}(?:\.\d+)?\D*$/;
 
+/** Excludes the years of other calendars, such as the Buddhist 2568 and the Persian 1403. */
+const GREGORIAN_YEAR = /^(?:19|20)/;
+
 export interface RowFormat extends CellFormat {
   /** A filled cell at or past this index means that an unquoted delimiter shifted the row. */
   columnCount: number;
@@ -98,7 +101,10 @@ export function readRow(
 ): ImportRow | CellError {
   const dateCell = getCell(cells, format.columns.date);
   const date = parseDateCell(dateCell, format.dateOrder);
-  if (date === undefined) {
+  if (
+    date === undefined ||
+    !(format.isOwnFormat || GREGORIAN_YEAR.test(date))
+  ) {
     return {code: dateCell ? 'invalidDate' : 'missingDate', value: dateCell};
   }
   const amount =
