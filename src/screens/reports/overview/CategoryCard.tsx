@@ -57,12 +57,6 @@ export function CategoryCard(props: CategoryCardProps) {
 
 const styles = StyleSheet.create({
   directions: {columnGap: 4},
-  empty: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 12,
-    paddingVertical: 20,
-  },
+  empty: {alignItems: 'center', gap: 12, paddingVertical: 20},
   emptyText: {textAlign: 'center'},
 });
