@@ -140,6 +140,34 @@ describe('how the file was read', () => {
     ).toBeOnTheScreen();
   });
 
+  test('mostly positive amounts are not imported without a confirmation', async () => {
+    await renderPreview(samples.CARD_STATEMENT, [LEDGER]);
+
+    await pressButton('Import 4 rows');
+    await pressButton('Go back');
+    await pressButton('Cancel');
+
+    expect(listDescriptions()).toEqual(['Paper']);
+  });
+
+  test('confirmed signs are imported as shown', async () => {
+    await renderPreview(samples.CARD_STATEMENT, [LEDGER]);
+
+    await pressButton('Import 4 rows');
+    await confirmImport('Import as shown');
+
+    expect(getHeaderBalance()).toBe('−$137.75');
+  });
+
+  test('flipped signs need no confirmation', async () => {
+    await renderPreview(samples.CARD_STATEMENT, [LEDGER]);
+    await pressButton('Flip signs');
+
+    await confirmImport('Import 4 rows');
+
+    expect(getHeaderBalance()).toBe('$117.75');
+  });
+
   test('the switch flips every sign', async () => {
     await renderPreview(samples.CARD_STATEMENT);
 

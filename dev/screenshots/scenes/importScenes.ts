@@ -123,6 +123,12 @@ export const IMPORT_SCENES = [
     chooseCsv('card.csv', samples.CARD_STATEMENT),
   ),
   defineImportScene(
+    'import-confirm-signs',
+    'studio',
+    chooseCsv('card.csv', samples.CARD_STATEMENT),
+    'Import 4 rows',
+  ),
+  defineImportScene(
     'import-all-rows',
     'studio',
     chooseLongStatement,

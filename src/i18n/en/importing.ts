@@ -86,6 +86,11 @@ export const importing = {
     closing: 'Closing',
     newBalance: 'New balance',
   },
+  confirmSigns: {
+    title: 'Are the signs right?',
+    confirm: 'Import as shown',
+    cancel: 'Go back',
+  },
   notice: {
     balancesAgree: 'The amounts agree with the file’s balances.',
     balancesDiffer_one:

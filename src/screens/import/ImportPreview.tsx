@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollContent} from '../../components/layout/ScrollContent';
+import {useConfirm} from '../../components/overlay/ConfirmProvider';
 import {ProgressDialog} from '../../components/overlay/ProgressDialog';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import type {ImportResult} from '../../services/import/importRows';
@@ -13,6 +14,7 @@ import {MatchGroups} from './MatchGroups';
 import {PreviewNotices} from './PreviewNotices';
 import {QuestionBanner} from './QuestionBanner';
 import {EntryGroup, ErrorGroup, IgnoredLineGroup} from './PreviewGroups';
+import {findSignWarning} from './signWarning';
 import type {DraftProps} from './useImportDraft';
 import {useImportForm} from './useImportForm';
 import {useOverruledMatches} from './useOverruledMatches';
@@ -34,6 +36,7 @@ export function ImportPreview({
   onImported,
 }: ImportPreviewProps) {
   const {t} = useTranslation();
+  const requestConfirmation = useConfirm();
   const {preview, plan} = draft;
   const {question} = preview;
   const {overruledLineNumbers, toggleMatch} = useOverruledMatches(
@@ -52,6 +55,21 @@ export function ImportPreview({
   useDiscardGuard(
     isDirty || draft !== initialDraft || overruledLineNumbers.size > 0,
   );
+
+  async function handleSubmit() {
+    const signWarning = findSignWarning(preview);
+    const areSignsConfirmed =
+      !signWarning ||
+      (await requestConfirmation({
+        title: t('importing.confirmSigns.title'),
+        message: t(`importing.notice.${signWarning}`),
+        confirmLabel: t('importing.confirmSigns.confirm'),
+        cancelLabel: t('importing.confirmSigns.cancel'),
+      }));
+    if (areSignsConfirmed) {
+      await submitImport();
+    }
+  }
 
   // Other questions leave the rows provisional, and showing them would suggest an answer.
   const showsEntries = !plan && (!question || question.kind === 'columns');
@@ -72,13 +90,14 @@ export function ImportPreview({
           />
         ) : (
           <>
+            <PreviewNotices draft={draft} onChange={onChange} />
             <DestinationCard
               draft={draft}
               control={control}
               totals={outcome.totals}
               onChange={onChange}
             />
-            <PreviewNotices draft={draft} onChange={onChange} />
+
             <ErrorGroup preview={preview} />
           </>
         )}
@@ -105,7 +124,7 @@ export function ImportPreview({
         outcome={outcome}
         isReading={isReading}
         onCancel={onCancel}
-        onSubmit={submitImport}
+        onSubmit={handleSubmit}
       />
       <ProgressDialog title={t('importing.saving')} task={saveTask} />
     </>

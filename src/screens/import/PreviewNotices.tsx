@@ -1,21 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Chip} from '../../components/Chip';
-import type {CsvPreview} from '../../services/import/csvPreview';
+import {findSignWarning} from './signWarning';
 import type {DraftProps} from './useImportDraft';
-
-/** Returns why the signs may be the wrong way round, unless the user has already flipped them. */
-function findSignWarning({format, balances, rows, totals}: CsvPreview) {
-  if (format.isSignFlipped || format.isOwnFormat) {
-    return undefined;
-  }
-  const hasSignedAmounts =
-    format.columns.amount !== undefined && format.columns.marker === undefined;
-  if (hasSignedAmounts && totals.depositCount * 2 > rows.length) {
-    return 'mostlyDeposits';
-  }
-  return balances.balanceSign === -1 ? 'balancesOwed' : undefined;
-}
 
 export function PreviewNotices({draft: {preview}, onChange}: DraftProps) {
   const {t} = useTranslation();
