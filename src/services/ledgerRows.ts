@@ -19,7 +19,7 @@ import {getEntry, getLedger} from './recordReads';
 import {attachConsecutivePositions, attachRowPositions} from './rowPositions';
 import type {ServiceContext} from './serviceContext';
 
-export const ROW_WINDOW_SIZE = 160;
+export const ROW_WINDOW_SIZE = 120;
 
 export interface RowWindowRequest {
   filter?: EntryFilter;

@@ -68,11 +68,11 @@ describe('the header', () => {
 });
 
 test.each([
-  [undefined, 341, 500],
-  [0, 1, 160],
-  [250, 171, 330],
-  [250.5, 171, 330],
-  [9999, 341, 500],
+  [undefined, 381, 500],
+  [0, 1, 120],
+  [250, 191, 310],
+  [250.5, 191, 310],
+  [9999, 381, 500],
 ])(
   'the window of 500 rows around index %s holds rows %i to %i',
   async (centerIndex, ...expectedNumbers) => {
